@@ -1,0 +1,34 @@
+export type SqlValue = string | number | null;
+
+/** One synchronous SQLite connection. Parameters are positional (`?`). */
+export interface Database {
+  /** Runs one or more statements without parameters. */
+  execute(sql: string): void;
+  run(sql: string, parameters?: readonly SqlValue[]): void;
+  queryAll<Row>(sql: string, parameters?: readonly SqlValue[]): Row[];
+  isInTransaction(): boolean;
+  close(): void;
+}
+
+/** Commits all writes of `operation` or none. A nested call joins the enclosing transaction. */
+export function runInTransaction<Result>(database: Database, operation: () => Result): Result {
+  if (database.isInTransaction()) {
+    return operation();
+  }
+  database.run('BEGIN IMMEDIATE');
+  try {
+    const result = operation();
+    database.run('COMMIT');
+    return result;
+  } catch (error) {
+    // SQLite rolls back by itself after some errors, SQLITE_FULL among them.
+    if (database.isInTransaction()) {
+      database.run('ROLLBACK');
+    }
+    throw error;
+  }
+}
+
+export function createPlaceholders(count: number): string {
+  return Array.from({ length: count }, () => '?').join(', ');
+}
