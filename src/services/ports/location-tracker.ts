@@ -1,4 +1,5 @@
 import type { Coordinates } from '../../domain/coordinates';
+import type { DetectorInput } from '../../domain/detection/detector';
 
 /** The permanent notification that Android shows while a location service runs. */
 export interface ServiceNotification {
@@ -8,7 +9,10 @@ export interface ServiceNotification {
 
 export type TrackingRequest =
   | { mode: 'off' }
-  /** Coarse fixes without GPS, and an exit geofence if `parkedPosition` is known. */
+  /**
+   * Coarse fixes without GPS, and an exit geofence if `parkedPosition` is known. Pass it rounded:
+   * iOS stores the geofence in UserDefaults, which is backed up.
+   */
   | { mode: 'idle'; parkedPosition: Coordinates | null }
   /** GPS and motion activity, for detection. Needs the "always" permission. */
   | { mode: 'precise' }
@@ -27,4 +31,12 @@ export interface LocationTracker {
   stopBackgroundSession(): Promise<void>;
   /** True while the system delivers only a few background fixes per hour. */
   isBackgroundThrottled(): boolean;
+}
+
+/** What one run of a background task delivers. */
+export type TrackerEvents = Omit<DetectorInput, 'nowMs'>;
+
+export interface TrackerEventHandler {
+  /** Calls may overlap. The process can be destroyed as soon as the promise settles. */
+  handleEvents(events: TrackerEvents): Promise<void>;
 }
