@@ -1,0 +1,19 @@
+export const validation = {
+  required: {
+    distance: 'Enter the distance',
+    consumption: 'Enter the consumption',
+    price: 'Enter the price per litre',
+    payment: 'Enter the amount',
+  },
+  range: {
+    distance: 'Enter more than 0, up to 2000 km',
+    consumption: 'Enter 2.0–30.0',
+    price: 'Enter 0.50–5.00',
+    payment: 'Enter 0.01–999,999.99',
+  },
+  notANumber: 'Enter a number, such as 12.5',
+  ambiguous: 'Thousands or decimals? Write it like 1200 or 1.2',
+  wholeCents: 'Use at most two decimals',
+  apiKeyFormat: 'That isn’t a complete key. It has 36 characters, four of them hyphens.',
+  apiKeyDemo: 'That is the demo key, which gives made-up prices. Enter your own key.',
+};

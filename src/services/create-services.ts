@@ -1,0 +1,44 @@
+import { createLocalization } from '../i18n/localization';
+import { createStorage, type Storage } from '../storage/create-storage';
+import { createCommuteRuleService } from './commute-rule-service';
+import type { Ports } from './ports/ports';
+import { createPriceService } from './prices/price-service';
+import { createSettingsService } from './settings-service';
+import { createTripDeletionService } from './trip-deletion-service';
+import { createTripService } from './trip-service';
+
+export type Services = ReturnType<typeof createServices>;
+
+function openStorage(ports: Ports): Storage {
+  const database = ports.openDatabase();
+  try {
+    return createStorage(database);
+  } catch (error) {
+    database.close();
+    throw error;
+  }
+}
+
+/** The screens and the background tasks share one result. Throws if the database cannot be opened. */
+export function createServices(ports: Ports) {
+  const storage = openStorage(ports);
+  const localization = createLocalization(ports.language);
+  const settings = createSettingsService(storage, ports.clock);
+  const prices = createPriceService(storage, ports);
+  const commuteRules = createCommuteRuleService(storage);
+
+  return {
+    store: storage.store,
+    clock: ports.clock,
+    lifecycle: ports.lifecycle,
+    nativeUi: ports.nativeUi,
+    shareSheet: ports.shareSheet,
+    appVersion: ports.config.appVersion,
+    localization,
+    settings,
+    prices,
+    commuteRules,
+    trips: createTripService(storage, ports, prices),
+    tripDeletion: createTripDeletionService(storage, ports),
+  };
+}

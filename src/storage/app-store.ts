@@ -1,0 +1,31 @@
+import { createStore, type Value } from 'tinybase/store';
+import type { Settings } from '../domain/settings';
+import type { Vehicle } from '../domain/vehicle';
+
+/** The values that screens subscribe to. Each is JSON-serialisable. */
+export interface AppState {
+  vehicle: Vehicle;
+  settings: Settings;
+  /** Increments with each commit, upon which the visible screen repeats its SQL queries. */
+  dataRevision: number;
+  isRefreshingPrice: boolean;
+}
+
+export type AppStore = ReturnType<typeof createAppStore>;
+
+/** A typed view of a TinyBase store, which notifies listeners only when a value differs. */
+export function createAppStore(initialState: AppState) {
+  const tinybaseStore = createStore().setValues({ ...initialState });
+
+  return {
+    tinybaseStore,
+
+    get<Key extends keyof AppState>(key: Key): AppState[Key] {
+      return tinybaseStore.getValue(key) as AppState[Key];
+    },
+
+    set<Key extends keyof AppState>(key: Key, value: AppState[Key]): void {
+      tinybaseStore.setValue(key, value as Value);
+    },
+  };
+}
