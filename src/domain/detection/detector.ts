@@ -1,49 +1,46 @@
-import type { Coordinates } from '../coordinates';
-import type { LocationFix, MotionEvent } from './events';
+import { getLastDrivingAtMs } from './drive';
+import type { DetectorInput } from './events';
+import type { ValidFix } from './fix-filter';
+import { addEvents, closeWindow, getNewestFixAtMs, type ReorderWindow } from './reorder-window';
+import {
+  applyTick,
+  INITIAL_MACHINE_STATE,
+  type MachineState,
+  startLiveDrive,
+  startProbing,
+  stopDrive,
+} from './state-machine';
+import { describeStatus, describeTrip, type DetectorStatus, type RecordedTrip } from './status';
+import { alignBatch } from './timeline';
+
+export type { DetectorInput } from './events';
+export type { ActiveTrip, DetectorStatus, RecordedTrip } from './status';
 
 /** JSON-serialisable and bounded in size. Persist it after every call that returns one. */
 export interface DetectorState {
   /** The reorder window, oldest first: the track points. It is empty while the phase is idle. */
-  recentFixes: LocationFix[];
+  recentFixes: ValidFix[];
   /** Opaque to callers; store it as JSON. */
-  summary: object;
+  summary: Omit<ReorderWindow, 'fixes'> & {
+    /** Added to the phone's times, so that the detector's never run backwards. */
+    clockOffsetMs: number;
+    /** The age of the newest fix at its delivery. Ticks are evaluated this much earlier. */
+    deliveryDelayMs: number;
+    status: DetectorStatus;
+  };
 }
 
-export const INITIAL_DETECTOR_STATE: DetectorState = { recentFixes: [], summary: {} };
-
-/** One delivery. With `nowMs` alone it is a clock tick. Events may be late, repeated or shuffled. */
-export interface DetectorInput {
-  /** The phone's clock at delivery. */
-  nowMs: number;
-  fixes?: readonly LocationFix[];
-  motionEvents?: readonly MotionEvent[];
-  hasExitedGeofence?: boolean;
-}
-
-export interface RecordedTrip {
-  source: 'auto' | 'live';
-  startedAtMs: number;
-  /** Never before `startedAtMs`. For a detected trip, the time of its last movement. */
-  endedAtMs: number;
-  /** 0 to 2,000. A completed detected trip has at least 0.5 unless it was stopped by hand. */
-  distanceKm: number;
-}
-
-export interface ActiveTrip extends Omit<RecordedTrip, 'endedAtMs'> {
-  /** Equals `startedAtMs` until the car has moved. */
-  lastMovementAtMs: number;
-  /** Null until a fix has passed the accuracy filter. */
-  lastAccurateFixAtMs: number | null;
-}
-
-export interface DetectorStatus {
-  /** 'probing' and 'recording' need high-accuracy fixes and motion events; 'idle' needs neither. */
-  phase: 'idle' | 'probing' | 'recording';
-  /** Set exactly while recording. It includes the newest fixes; `startedAtMs` can be revised. */
-  activeTrip: ActiveTrip | null;
-  /** The geofence centre, rounded to 3 decimals. Null until a position is known. */
-  parkedPosition: Coordinates | null;
-}
+export const INITIAL_DETECTOR_STATE: DetectorState = {
+  recentFixes: [],
+  summary: {
+    checkpoint: INITIAL_MACHINE_STATE,
+    checkpointAtMs: 0,
+    motionEvents: [],
+    clockOffsetMs: 0,
+    deliveryDelayMs: 0,
+    status: { phase: 'idle', activeTrip: null, parkedPosition: null },
+  },
+};
 
 /**
  * The first of `completedTrips` is the trip that was active before the call, if there was one. An
@@ -54,23 +51,89 @@ export interface DetectorResult {
   completedTrips: RecordedTrip[];
 }
 
+function readWindow({ recentFixes, summary }: DetectorState): ReorderWindow {
+  const { checkpoint, checkpointAtMs, motionEvents } = summary;
+  return { checkpoint, checkpointAtMs, motionEvents, fixes: recentFixes };
+}
+
+function buildState(
+  { fixes, ...window }: ReorderWindow,
+  machine: MachineState,
+  { clockOffsetMs, deliveryDelayMs }: { clockOffsetMs: number; deliveryDelayMs: number },
+): DetectorState {
+  return {
+    recentFixes: fixes,
+    summary: {
+      ...window,
+      clockOffsetMs,
+      deliveryDelayMs: machine.drive ? deliveryDelayMs : 0,
+      status: describeStatus(machine, clockOffsetMs),
+    },
+  };
+}
+
 /**
  * Applies one delivery or clock tick. Without fixes, a tick ends a detected trip after at most 20
  * minutes, so a replay finishes with a tick one hour after its last row.
  */
-export declare function advanceDetector(state: DetectorState, input: DetectorInput): DetectorResult;
+export function advanceDetector(state: DetectorState, input: DetectorInput): DetectorResult {
+  const previousWindow = readWindow(state);
+  const previousNewestAtMs = getNewestFixAtMs(previousWindow);
+  const { clockOffsetMs, nowMs, fixes, motionEvents } = alignBatch(
+    input,
+    state.summary.clockOffsetMs,
+    Math.max(previousNewestAtMs, previousWindow.checkpoint.drive?.startedAtMs ?? 0),
+  );
+  const added = addEvents(previousWindow, fixes, motionEvents);
+
+  const newestAtMs = getNewestFixAtMs(added.window);
+  const deliveryDelayMs =
+    newestAtMs > previousNewestAtMs ? nowMs - newestAtMs : state.summary.deliveryDelayMs;
+  const ticked = applyTick(added.machine, nowMs - deliveryDelayMs);
+  const machine = input.hasExitedGeofence ? startProbing(ticked.machine, nowMs) : ticked.machine;
+
+  // Replaying the window would not repeat a transition that the clock or the geofence caused.
+  const window = machine === added.machine ? added.window : closeWindow(added.window, machine);
+  const completedDrives = added.completedDrives.concat(ticked.completedDrive ?? []);
+  return {
+    state: buildState(window, machine, { clockOffsetMs, deliveryDelayMs }),
+    completedTrips: completedDrives.map((drive) =>
+      describeTrip(drive, getLastDrivingAtMs(drive), clockOffsetMs),
+    ),
+  };
+}
 
 /**
  * Starts a trip that only `stopTrip` ends. An active detected trip becomes the live trip and keeps
  * its distance; an active live trip is unchanged.
  */
-export declare function startLiveTrip(state: DetectorState, nowMs: number): DetectorState;
+export function startLiveTrip(state: DetectorState, nowMs: number): DetectorState {
+  const current = addEvents(readWindow(state), [], []);
+  const startedAtMs = nowMs + state.summary.clockOffsetMs;
+  const machine = startLiveDrive(current.machine, startedAtMs);
+  return buildState(closeWindow(current.window, machine), machine, state.summary);
+}
 
 /**
  * Completes the active trip, live or detected, whatever its distance, and suppresses detection for
  * the rest of that drive. With detection switched off, persist `INITIAL_DETECTOR_STATE` instead of
  * the returned state, which holds the parked position.
  */
-export declare function stopTrip(state: DetectorState, nowMs: number): DetectorResult;
+export function stopTrip(state: DetectorState, nowMs: number): DetectorResult {
+  const current = addEvents(readWindow(state), [], []);
+  const { drive } = current.machine;
+  if (!drive || drive.kind === 'probe') {
+    return { state, completedTrips: [] };
+  }
+  const { clockOffsetMs } = state.summary;
+  const endedAtMs = drive.kind === 'live' ? nowMs + clockOffsetMs : getLastDrivingAtMs(drive);
+  const machine = stopDrive(current.machine, drive);
+  return {
+    state: buildState(closeWindow(current.window, machine), machine, state.summary),
+    completedTrips: [describeTrip(drive, endedAtMs, clockOffsetMs)],
+  };
+}
 
-export declare function getDetectorStatus(state: DetectorState): DetectorStatus;
+export function getDetectorStatus(state: DetectorState): DetectorStatus {
+  return state.summary.status;
+}

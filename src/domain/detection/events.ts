@@ -36,3 +36,12 @@ export interface MotionEvent {
   activity: MotionActivity;
   confidence: MotionConfidence;
 }
+
+/** One delivery. With `nowMs` alone it is a clock tick. Events may be late, repeated or shuffled. */
+export interface DetectorInput {
+  /** The phone's clock at delivery. */
+  nowMs: number;
+  fixes?: readonly LocationFix[];
+  motionEvents?: readonly MotionEvent[];
+  hasExitedGeofence?: boolean;
+}
