@@ -15,7 +15,8 @@ export type AppStore = ReturnType<typeof createAppStore>;
 
 /** A typed view of a TinyBase store, which notifies listeners only when a value differs. */
 export function createAppStore(initialState: AppState) {
-  const tinybaseStore = createStore().setValues({ ...initialState });
+  const tinybaseStore = createStore();
+  Object.entries(initialState).forEach(([key, value]) => tinybaseStore.setValue(key, value));
 
   return {
     tinybaseStore,
