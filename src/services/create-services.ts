@@ -1,8 +1,10 @@
 import { createLocalization } from '../i18n/localization';
 import { createStorage, type Storage } from '../storage/create-storage';
+import { createBalanceService } from './balance-service';
 import { createCommuteRuleService } from './commute-rule-service';
 import type { Ports } from './ports/ports';
 import { createPriceService } from './prices/price-service';
+import { createRiderService } from './rider-service';
 import { createSettingsService } from './settings-service';
 import { createTripDeletionService } from './trip-deletion-service';
 import { createTripService } from './trip-service';
@@ -38,6 +40,8 @@ export function createServices(ports: Ports) {
     settings,
     prices,
     commuteRules,
+    riders: createRiderService(storage, ports),
+    balances: createBalanceService(storage),
     trips: createTripService(storage, ports, prices),
     tripDeletion: createTripDeletionService(storage, ports),
   };

@@ -1,4 +1,5 @@
 import { createAppStore } from './app-store';
+import { createBalanceRepository } from './balance-repository';
 import { runInTransaction, type Database } from './database';
 import { migrateDatabase } from './migrations';
 import { createPaymentRepository } from './payment-repository';
@@ -38,5 +39,6 @@ export function createStorage(database: Database) {
     trips: createTripRepository(database),
     riders: createRiderRepository(database),
     payments: createPaymentRepository(database),
+    balances: createBalanceRepository(database),
   };
 }

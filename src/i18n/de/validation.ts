@@ -16,6 +16,12 @@ export const validation: typeof english = {
   notANumber: 'Gib eine Zahl ein, z. B. 12,5',
   ambiguous: 'Tausender oder Komma? Schreib es wie 1200 oder 1,2',
   wholeCents: 'Höchstens zwei Nachkommastellen',
+  riderName: {
+    empty: 'Gib einen Namen ein',
+    tooLong: 'Höchstens 40 Zeichen',
+    duplicate: 'Diesen Namen gibt es schon. Ergänze z. B. den Nachnamen.',
+    duplicateArchived: 'Dieser Name ist archiviert. Du kannst ihn unter „Mitfahrende“ zurückholen.',
+  },
   apiKeyFormat: 'Der Schlüssel ist unvollständig. Er hat 36 Zeichen, davon vier Bindestriche.',
   apiKeyDemo: 'Das ist der Demo-Schlüssel, er liefert erfundene Preise. Gib deinen eigenen ein.',
 };

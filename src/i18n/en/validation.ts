@@ -14,6 +14,12 @@ export const validation = {
   notANumber: 'Enter a number, such as 12.5',
   ambiguous: 'Thousands or decimals? Write it like 1200 or 1.2',
   wholeCents: 'Use at most two decimals',
+  riderName: {
+    empty: 'Enter a name',
+    tooLong: 'Use at most 40 characters',
+    duplicate: 'Someone already has this name. Add an initial to tell them apart.',
+    duplicateArchived: 'An archived rider has this name. Restore them under Riders.',
+  },
   apiKeyFormat: 'That isn’t a complete key. It has 36 characters, four of them hyphens.',
   apiKeyDemo: 'That is the demo key, which gives made-up prices. Enter your own key.',
 };
