@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 
+import type { Language } from '../i18n/language';
 import type { AppConfig, AppLifecycle, Clock } from '../services/ports/system';
 
 export const systemClock: Clock = {
@@ -33,12 +34,12 @@ export function readAppConfig(): AppConfig {
   };
 }
 
-export function generateId(): string {
+export function createId(): string {
   return randomUUID();
 }
 
 /** Returns the first of the user's preferred languages that the app has, or English. */
-export function getDeviceLanguage(): 'de' | 'en' {
+export function getDeviceLanguage(): Language {
   const languageCodes = getLocales().map((locale) => locale.languageCode);
   return languageCodes.find((code) => code === 'de' || code === 'en') ?? 'en';
 }
