@@ -2,9 +2,11 @@ import { createLocalization } from '../i18n/localization';
 import { createStorage, type Storage } from '../storage/create-storage';
 import { createBalanceService } from './balance-service';
 import { createCommuteRuleService } from './commute-rule-service';
+import { createHistoryService } from './history-service';
 import type { Ports } from './ports/ports';
 import { createPriceService } from './prices/price-service';
 import { createRiderService } from './rider-service';
+import { createReviewService } from './review-service';
 import { createSettingsService } from './settings-service';
 import { createTripDeletionService } from './trip-deletion-service';
 import { createTripService } from './trip-service';
@@ -43,6 +45,8 @@ export function createServices(ports: Ports) {
     riders: createRiderService(storage, ports),
     balances: createBalanceService(storage),
     trips: createTripService(storage, ports, prices),
+    history: createHistoryService(storage),
+    review: createReviewService(storage, ports.clock),
     tripDeletion: createTripDeletionService(storage, ports),
   };
 }

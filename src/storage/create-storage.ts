@@ -1,6 +1,7 @@
 import { createAppStore } from './app-store';
 import { createBalanceRepository } from './balance-repository';
 import { runInTransaction, type Database } from './database';
+import { createHistoryRepository } from './history-repository';
 import { migrateDatabase } from './migrations';
 import { createPaymentRepository } from './payment-repository';
 import { createRecordRepository } from './record-repository';
@@ -37,6 +38,7 @@ export function createStorage(database: Database) {
     commit,
     records,
     trips: createTripRepository(database),
+    history: createHistoryRepository(database),
     riders: createRiderRepository(database),
     payments: createPaymentRepository(database),
     balances: createBalanceRepository(database),

@@ -29,7 +29,8 @@ const MIGRATIONS = [
   ) STRICT;
   CREATE INDEX trips_by_start ON trips (started_at_ms, id);
   CREATE INDEX trips_by_creation ON trips (created_at_ms);
-  CREATE INDEX trips_to_review ON trips (started_at_ms, id) WHERE needs_review = 1;
+  CREATE INDEX trips_to_review ON trips (started_at_ms, id)
+    WHERE needs_review = 1 AND status = 'completed' AND deletion_id IS NULL;
   CREATE INDEX trips_by_deletion ON trips (deletion_id) WHERE deletion_id IS NOT NULL;
   CREATE UNIQUE INDEX single_recording_trip ON trips (status) WHERE status = 'recording';
   CREATE VIEW visible_trips AS

@@ -1,0 +1,17 @@
+import { addMonths } from 'date-fns/addMonths';
+import { startOfMonth } from 'date-fns/startOfMonth';
+
+export interface MonthSummary {
+  monthStartMs: number;
+  tripCount: number;
+  /** These trips count towards `tripCount` and `distanceKm`, and add nothing to `totalCost`. */
+  unpricedTripCount: number;
+  distanceKm: number;
+  /** Unrounded euros. */
+  totalCost: number;
+}
+
+/** Local midnight on the first day of the month `monthOffset` months after that of `timeMs`. */
+export function getMonthStartMs(timeMs: number, monthOffset = 0): number {
+  return addMonths(startOfMonth(timeMs), monthOffset).getTime();
+}

@@ -1,0 +1,83 @@
+import type { RiderSelection } from '../domain/rider';
+import { isSimilarTrip, SIMILAR_TRIP_LOOKBACK_MS } from '../domain/similar-trip';
+import type { Trip } from '../domain/trip';
+import { canMergeTrips, mergeTrips } from '../domain/trip-merge';
+import type { Storage } from '../storage/create-storage';
+import type { Clock } from './ports/system';
+
+export interface MergeProposal {
+  previousTrip: Trip;
+  mergedTrip: Trip;
+}
+
+export type ReviewService = ReturnType<typeof createReviewService>;
+
+export function createReviewService({ trips, riders, history, commit }: Storage, clock: Clock) {
+  /** What a merge with the directly preceding trip would give, or null if it is not offered. */
+  function getMergeProposal(id: string): MergeProposal | null {
+    const trip = trips.getTrip(id);
+    if (trip === null) {
+      return null;
+    }
+    const [previousTrip] = history.getTripPage(trip, 1);
+    if (previousTrip === undefined || !canMergeTrips(previousTrip, trip)) {
+      return null;
+    }
+    return { previousTrip, mergedTrip: mergeTrips(previousTrip, trip, clock.getTimeMs()) };
+  }
+
+  return {
+    getReviewCount: history.getReviewCount,
+    getReviewPage: history.getReviewPage,
+    getMergeProposal,
+
+    /**
+     * The riders of the last similar reviewed trip, with archived riders as guests. Null if there
+     * is no such trip or if the driver was alone on it.
+     */
+    getSuggestedRiders(id: string): RiderSelection | null {
+      const trip = trips.getTrip(id);
+      if (trip === null) {
+        return null;
+      }
+      const similarTrip = history
+        .getReviewedTrips(
+          trip.startedAtMs - SIMILAR_TRIP_LOOKBACK_MS,
+          trip.startedAtMs + SIMILAR_TRIP_LOOKBACK_MS,
+        )
+        .find((candidate) => isSimilarTrip(trip, candidate));
+      if (similarTrip === undefined || similarTrip.riderCount === 1) {
+        return null;
+      }
+      const riderIds = riders
+        .getRiders()
+        .filter((rider) => !rider.isArchived && similarTrip.riderIds.includes(rider.id))
+        .map((rider) => rider.id);
+      return { riderCount: similarTrip.riderCount, riderIds: riderIds.sort() };
+    },
+
+    /** Marks the trips as reviewed, with the riders that they have. */
+    confirmTrips(ids: string[]): void {
+      const updatedAtMs = clock.getTimeMs();
+      commit(() => {
+        for (const trip of ids.map(trips.getTrip)) {
+          if (trip !== null) {
+            trips.saveTrip({ ...trip, needsReview: false, updatedAtMs });
+          }
+        }
+      });
+    },
+
+    /** Applies `getMergeProposal(id)` in one transaction. Throws if there is none. */
+    mergeWithPreviousTrip(id: string): void {
+      const proposal = getMergeProposal(id);
+      if (proposal === null) {
+        throw new Error(`trip id=${id} has no previous trip that it can be merged with`);
+      }
+      commit(() => {
+        trips.saveTrip(proposal.mergedTrip);
+        trips.deleteTrip(id);
+      });
+    },
+  };
+}
