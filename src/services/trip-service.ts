@@ -21,11 +21,31 @@ export function createTripService(
     return trip;
   }
 
+  /** A typed price also serves later trips, unless there is a snapshot or a later manual price. */
+  function rememberManualPrice({
+    fuelType,
+    pricePerLitre,
+    priceSource,
+    startedAtMs,
+  }: TripInput): void {
+    if (priceSource !== 'manual' || pricePerLitre === null) {
+      return;
+    }
+    const currentPrice = prices.getCurrentPrice(fuelType);
+    const isSuperseded =
+      currentPrice?.priceSource === 'manual' &&
+      currentPrice.pricePerLitre !== pricePerLitre &&
+      currentPrice.enteredAtMs <= startedAtMs;
+    if (currentPrice === null || isSuperseded) {
+      prices.setManualPrice(fuelType, pricePerLitre);
+    }
+  }
+
   /** Stores a manual trip and returns its id. */
   function createTrip(input: TripInput): string {
     const id = createId();
     const nowMs = clock.getTimeMs();
-    commit(() =>
+    commit(() => {
       trips.saveTrip({
         ...input,
         id,
@@ -35,8 +55,9 @@ export function createTripService(
         needsReview: false,
         createdAtMs: nowMs,
         updatedAtMs: nowMs,
-      }),
-    );
+      });
+      rememberManualPrice(input);
+    });
     return id;
   }
 
@@ -52,14 +73,17 @@ export function createTripService(
     updateTrip(id: string, changes: Partial<TripInput>): void {
       const trip = getExistingTrip(id);
       const changedTrip = { ...trip, ...changes };
-      commit(() =>
+      commit(() => {
         trips.saveTrip({
           ...changedTrip,
           endedAtMs: changedTrip.startedAtMs + (trip.endedAtMs - trip.startedAtMs),
           needsReview: trip.needsReview && isSameSelection(trip, changedTrip),
           updatedAtMs: clock.getTimeMs(),
-        }),
-      );
+        });
+        if (changedTrip.pricePerLitre !== trip.pricePerLitre) {
+          rememberManualPrice(changedTrip);
+        }
+      });
     },
 
     /** Sets the riders of all trips in one transaction, and marks them as reviewed. */

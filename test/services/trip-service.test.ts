@@ -183,3 +183,35 @@ test('a vehicle change leaves past trips unchanged', () => {
 
   expect(services.trips.getTrip(trip.id)).toEqual(trip);
 });
+
+describe('a price typed for a trip', () => {
+  test('is remembered when no price is known', () => {
+    const { services } = createTestServices();
+
+    services.trips.createTrip(buildTripInput({ pricePerLitre: 1.75 }));
+
+    expect(services.prices.getCurrentPrice('e10').pricePerLitre).toBe(1.75);
+  });
+
+  test('does not replace the regional average', async () => {
+    const { services } = createTestServices();
+    await services.prices.refreshPrices();
+
+    services.trips.createTrip(buildTripInput({ pricePerLitre: 1.75 }));
+
+    expect(services.prices.getCurrentPrice('e10').pricePerLitre).toBe(1.769);
+  });
+
+  test.each([
+    [HOUR_MS, 1.75],
+    [-HOUR_MS, 1.9],
+  ])('%d ms after a manual price of 1.9 leaves the price at %d', (offsetMs, expectedPrice) => {
+    const { services, ports } = createTestServices();
+    services.prices.setManualPrice('e10', 1.9);
+    const startedAtMs = ports.clock.getTimeMs() + offsetMs;
+
+    services.trips.createTrip(buildTripInput({ startedAtMs, pricePerLitre: 1.75 }));
+
+    expect(services.prices.getCurrentPrice('e10').pricePerLitre).toBe(expectedPrice);
+  });
+});
