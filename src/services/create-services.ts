@@ -3,8 +3,10 @@ import { createStorage, type Storage } from '../storage/create-storage';
 import { createBalanceService } from './balance-service';
 import { createCommuteRuleService } from './commute-rule-service';
 import { createHistoryService } from './history-service';
+import { createPaymentService } from './payment-service';
 import type { Ports } from './ports/ports';
 import { createPriceService } from './prices/price-service';
+import { createRecordingServices } from './recording/create-recording-services';
 import { createRiderService } from './rider-service';
 import { createReviewService } from './review-service';
 import { createSettingsService } from './settings-service';
@@ -42,8 +44,10 @@ export function createServices(ports: Ports) {
     settings,
     prices,
     commuteRules,
+    ...createRecordingServices(storage, ports, { localization, prices, commuteRules }),
     riders: createRiderService(storage, ports),
-    balances: createBalanceService(storage),
+    balances: createBalanceService(storage, ports.clock),
+    payments: createPaymentService(storage, ports),
     trips: createTripService(storage, ports, prices),
     history: createHistoryService(storage),
     review: createReviewService(storage, ports.clock),

@@ -6,12 +6,8 @@ import type { Ports } from './ports/ports';
 export type RiderService = ReturnType<typeof createRiderService>;
 
 export function createRiderService({ riders, records, commit }: Storage, { createId }: Ports) {
-  function getRider(id: string): Rider | null {
-    return riders.getRiders().find((rider) => rider.id === id) ?? null;
-  }
-
   function getExistingRider(id: string): Rider {
-    const rider = getRider(id);
+    const rider = riders.getRider(id);
     if (rider === null) {
       throw new Error(`rider id=${id} does not exist`);
     }
@@ -29,7 +25,7 @@ export function createRiderService({ riders, records, commit }: Storage, { creat
 
   return {
     getRiders: riders.getRiders,
-    getRider,
+    getRider: riders.getRider,
 
     /** Returns the rider's id. Throws a RangeError for a name that `parseRiderName` rejects. */
     addRider(name: string): string {

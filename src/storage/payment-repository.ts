@@ -13,6 +13,24 @@ export function createPaymentRepository(database: Database) {
       );
     },
 
+    /** Oldest first. `endMs` is exclusive. */
+    getRiderPayments(riderId: string, startMs: number, endMs: number): Payment[] {
+      return database.queryAll(
+        `SELECT ${PAYMENT_PROJECTION} FROM payments
+         WHERE rider_id = ? AND paid_at_ms >= ? AND paid_at_ms < ? ORDER BY paid_at_ms, id`,
+        [riderId, startMs, endMs],
+      );
+    },
+
+    /** Over all riders. `endMs` is exclusive. */
+    sumPaidCents(startMs: number, endMs: number): number {
+      const [row] = database.queryAll<{ paidCents: number | null }>(
+        'SELECT sum(amount_cents) AS paidCents FROM payments WHERE paid_at_ms >= ? AND paid_at_ms < ?',
+        [startMs, endMs],
+      );
+      return row?.paidCents ?? 0;
+    },
+
     savePayment(payment: Payment): void {
       database.run(
         'INSERT OR REPLACE INTO payments (id, rider_id, amount_cents, paid_at_ms) VALUES (?, ?, ?, ?)',

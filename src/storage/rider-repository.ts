@@ -1,16 +1,26 @@
 import type { Rider } from '../domain/rider';
-import type { Database } from './database';
+import type { Database, SqlValue } from './database';
 
 type RiderRow = Omit<Rider, 'isArchived'> & { isArchived: number };
 
 export function createRiderRepository(database: Database) {
+  function queryRiders(clauses = '', parameters: SqlValue[] = []): Rider[] {
+    return database
+      .queryAll<RiderRow>(
+        `SELECT id, name, is_archived AS isArchived FROM riders ${clauses}`,
+        parameters,
+      )
+      .map((row) => ({ ...row, isArchived: row.isArchived === 1 }));
+  }
+
   return {
     /** All riders, archived ones included, sorted by name. */
     getRiders(): Rider[] {
-      return database
-        .queryAll<RiderRow>('SELECT id, name, is_archived AS isArchived FROM riders')
-        .map((row) => ({ ...row, isArchived: row.isArchived === 1 }))
-        .sort((left, right) => left.name.localeCompare(right.name));
+      return queryRiders().sort((left, right) => left.name.localeCompare(right.name));
+    },
+
+    getRider(id: string): Rider | null {
+      return queryRiders('WHERE id = ?', [id])[0] ?? null;
     },
 
     saveRider(rider: Rider): void {

@@ -22,6 +22,19 @@ export const validation: typeof english = {
     duplicate: 'Diesen Namen gibt es schon. Ergänze z. B. den Nachnamen.',
     duplicateArchived: 'Dieser Name ist archiviert. Du kannst ihn unter „Mitfahrende“ zurückholen.',
   },
+  accountHolder: {
+    required: 'Gib den Namen ein. Ohne ihn klappt keine Überweisung.',
+    tooLong: 'Höchstens 70 Zeichen',
+  },
+  iban: {
+    country: 'Eine IBAN beginnt mit dem Ländercode, z. B. DE',
+    length: 'Die IBAN ist zu kurz oder zu lang. Eine deutsche hat 22 Zeichen.',
+    checksum: 'In der IBAN steckt ein Tippfehler. Prüfe sie Zeichen für Zeichen.',
+  },
+  paypalName: {
+    email: 'Gib den Namen aus deinem PayPal.me-Link ein, nicht deine E-Mail-Adresse',
+    format: 'Ein PayPal.me-Name hat bis zu 20 Buchstaben und Ziffern',
+  },
   apiKeyFormat: 'Der Schlüssel ist unvollständig. Er hat 36 Zeichen, davon vier Bindestriche.',
   apiKeyDemo: 'Das ist der Demo-Schlüssel, er liefert erfundene Preise. Gib deinen eigenen ein.',
 };

@@ -1,0 +1,61 @@
+import { addMonths } from 'date-fns/addMonths';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { isInRange, PAYMENT_EUROS_RANGE } from '../domain/limits';
+import type { PayoutDetails } from '../domain/payout-details';
+import { findPayoutErrors } from '../domain/payout-input';
+import type { Payment } from '../domain/rider';
+import type { Storage } from '../storage/create-storage';
+import type { Ports } from './ports/ports';
+
+export interface MonthlyIncome {
+  monthStartMs: number;
+  paidCents: number;
+}
+
+export type PaymentService = ReturnType<typeof createPaymentService>;
+
+export function createPaymentService(
+  { payments, records, commit }: Storage,
+  { clock, createId }: Ports,
+) {
+  function getMonthlyIncome(monthOffset: number): MonthlyIncome {
+    const monthStartMs = addMonths(startOfMonth(clock.getTimeMs()), monthOffset).getTime();
+    const monthEndMs = addMonths(monthStartMs, 1).getTime();
+    return { monthStartMs, paidCents: payments.sumPaidCents(monthStartMs, monthEndMs) };
+  }
+
+  return {
+    /** Returns the payment's id. */
+    recordPayment(payment: Omit<Payment, 'id'>): string {
+      const { amountCents } = payment;
+      if (!Number.isInteger(amountCents) || !isInRange(amountCents / 100, PAYMENT_EUROS_RANGE)) {
+        throw new RangeError(`amountCents must be an integer 1..99999999, received ${amountCents}`);
+      }
+      const id = createId();
+      commit(() => payments.savePayment({ ...payment, id }));
+      return id;
+    },
+
+    deletePayment(id: string): void {
+      commit(() => payments.deletePayment(id));
+    },
+
+    /** The payments of this month or, without any, those of the previous month. */
+    getRecentIncome(): MonthlyIncome | null {
+      return [0, -1].map(getMonthlyIncome).find((income) => income.paidCents > 0) ?? null;
+    },
+
+    getPayoutDetails(): PayoutDetails {
+      return records.get('payoutDetails');
+    },
+
+    /** Throws a RangeError for details that `findPayoutErrors` rejects. */
+    savePayoutDetails(details: PayoutDetails): void {
+      const errors = Object.values(findPayoutErrors(details));
+      if (errors.length > 0) {
+        throw new RangeError(`payout details are invalid: ${errors.join(', ')}`);
+      }
+      commit(() => records.set('payoutDetails', details));
+    },
+  };
+}
