@@ -1,3 +1,7 @@
+import { DISTANCE_KM_RANGE, isInRange, isIntegerInRange, type Range } from './limits';
+import { MAXIMUM_NAMED_RIDER_COUNT } from './rider';
+import { roundToDecimals } from './rounding';
+import { getIsoWeekday, getMinuteOfDay, MINUTES_PER_DAY } from './time-of-day';
 import type { Trip } from './trip';
 
 export interface CommuteRule {
@@ -11,8 +15,16 @@ export interface CommuteRule {
   riderIds: string[];
 }
 
+export type CommuteRuleInput = Omit<CommuteRule, 'id'>;
 export type TripDeparture = Pick<Trip, 'startedAtMs' | 'distanceKm'>;
 
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+export const WORKING_WEEKDAYS = [1, 2, 3, 4, 5];
+
+const MINUTE_OF_DAY_RANGE: Range = { minimum: 0, maximum: MINUTES_PER_DAY - 1 };
+const DRAFT_WINDOW_STEP_MINUTES = 15;
+const DRAFT_WINDOW_MARGIN_MINUTES = 45;
+const MINIMUM_DRAFT_DISTANCE_KM = 0.1;
 const DISTANCE_TOLERANCE_RATIO = 0.2;
 const MINIMUM_DISTANCE_TOLERANCE_KM = 1;
 
@@ -21,9 +33,9 @@ export function getDistanceToleranceKm(distanceKm: number): number {
   return Math.max(distanceKm * DISTANCE_TOLERANCE_RATIO, MINIMUM_DISTANCE_TOLERANCE_KM);
 }
 
-function isInTimeWindow(rule: CommuteRule, departure: Date): boolean {
-  const minute = departure.getHours() * 60 + departure.getMinutes();
-  const weekday = departure.getDay() || 7;
+function isInTimeWindow(rule: CommuteRule, startedAtMs: number): boolean {
+  const minute = getMinuteOfDay(startedAtMs);
+  const weekday = getIsoWeekday(startedAtMs);
   if (rule.startMinute <= rule.endMinute) {
     return (
       rule.weekdays.includes(weekday) && minute >= rule.startMinute && minute <= rule.endMinute
@@ -41,8 +53,37 @@ function isInTimeWindow(rule: CommuteRule, departure: Date): boolean {
 export function findMatchingRule(rules: CommuteRule[], trip: TripDeparture): CommuteRule | null {
   const getDeviationKm = (rule: CommuteRule) => Math.abs(rule.distanceKm - trip.distanceKm);
   const matchingRules = rules
-    .filter((rule) => isInTimeWindow(rule, new Date(trip.startedAtMs)))
+    .filter((rule) => isInTimeWindow(rule, trip.startedAtMs))
     .filter((rule) => getDeviationKm(rule) <= getDistanceToleranceKm(rule.distanceKm))
     .sort((left, right) => getDeviationKm(left) - getDeviationKm(right));
   return matchingRules[0] ?? null;
+}
+
+/** A rule that matches `trip`, on all working days if the trip is on one. */
+export function createRuleDraft(trip: TripDeparture & Pick<Trip, 'riderIds'>): CommuteRuleInput {
+  const weekday = getIsoWeekday(trip.startedAtMs);
+  const centerMinute =
+    Math.round(getMinuteOfDay(trip.startedAtMs) / DRAFT_WINDOW_STEP_MINUTES) *
+    DRAFT_WINDOW_STEP_MINUTES;
+  return {
+    weekdays: WORKING_WEEKDAYS.includes(weekday) ? WORKING_WEEKDAYS : [weekday],
+    // A window that opened before midnight would belong to the previous weekday.
+    startMinute: Math.max(centerMinute - DRAFT_WINDOW_MARGIN_MINUTES, 0),
+    endMinute: (centerMinute + DRAFT_WINDOW_MARGIN_MINUTES) % MINUTES_PER_DAY,
+    distanceKm: Math.max(roundToDecimals(trip.distanceKm, 1), MINIMUM_DRAFT_DISTANCE_KM),
+    riderIds: trip.riderIds,
+  };
+}
+
+/** In the order of the editor's fields. */
+export function findInvalidRuleFields(rule: CommuteRuleInput): (keyof CommuteRuleInput)[] {
+  const validity: Record<keyof CommuteRuleInput, boolean> = {
+    weekdays: rule.weekdays.length > 0 && rule.weekdays.every((day) => WEEKDAYS.includes(day)),
+    startMinute: isIntegerInRange(rule.startMinute, MINUTE_OF_DAY_RANGE),
+    endMinute:
+      isIntegerInRange(rule.endMinute, MINUTE_OF_DAY_RANGE) && rule.endMinute !== rule.startMinute,
+    distanceKm: isInRange(rule.distanceKm, DISTANCE_KM_RANGE),
+    riderIds: rule.riderIds.length > 0 && rule.riderIds.length <= MAXIMUM_NAMED_RIDER_COUNT,
+  };
+  return (Object.keys(validity) as (keyof CommuteRuleInput)[]).filter((field) => !validity[field]);
 }

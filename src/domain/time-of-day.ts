@@ -6,6 +6,11 @@ export function getMinuteOfDay(timeMs: number): number {
   return date.getHours() * 60 + date.getMinutes();
 }
 
+/** 1 is Monday and 7 is Sunday, on the local calendar. */
+export function getIsoWeekday(timeMs: number): number {
+  return new Date(timeMs).getDay() || 7;
+}
+
 /**
  * A timestamp with the given ISO weekday and local time, for formatters and pickers. It lies in
  * the first week of 2024, which starts on a Monday and has no daylight-saving change.

@@ -1,4 +1,3 @@
-import { calculateFuelLitres } from './cost';
 import { HOUR_MS } from './durations';
 import {
   clampToRange,
@@ -36,9 +35,10 @@ function mergePrice(first: Trip, second: Trip): number | null {
   if (first.pricePerLitre === null || second.pricePerLitre === null) {
     return null;
   }
-  const firstLitres = calculateFuelLitres(first.distanceKm, first.consumptionL100);
-  const secondLitres = calculateFuelLitres(second.distanceKm, second.consumptionL100);
-  const weight = secondLitres / (firstLitres + secondLitres);
+  // Centilitres: the litres of the shortest valid distance underflow to 0.
+  const firstCentilitres = first.distanceKm * first.consumptionL100;
+  const secondCentilitres = second.distanceKm * second.consumptionL100;
+  const weight = secondCentilitres / (firstCentilitres + secondCentilitres);
   const pricePerLitre = interpolate(first.pricePerLitre, second.pricePerLitre, weight);
   return clampToRange(pricePerLitre, PRICE_PER_LITRE_RANGE);
 }

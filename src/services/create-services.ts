@@ -31,7 +31,7 @@ export function createServices(ports: Ports) {
   const localization = createLocalization(ports.language);
   const settings = createSettingsService(storage, ports.clock);
   const prices = createPriceService(storage, ports);
-  const commuteRules = createCommuteRuleService(storage);
+  const commuteRules = createCommuteRuleService(storage, ports);
 
   return {
     store: storage.store,

@@ -32,8 +32,8 @@ export function createReviewService({ trips, riders, history, commit }: Storage,
     getMergeProposal,
 
     /**
-     * The riders of the last similar reviewed trip, with archived riders as guests. Null if there
-     * is no such trip or if the driver was alone on it.
+     * The riders of the last similar reviewed trip, without archived ones. Null if there is no
+     * such trip or if that leaves only the driver.
      */
     getSuggestedRiders(id: string): RiderSelection | null {
       const trip = trips.getTrip(id);
@@ -46,14 +46,15 @@ export function createReviewService({ trips, riders, history, commit }: Storage,
           trip.startedAtMs + SIMILAR_TRIP_LOOKBACK_MS,
         )
         .find((candidate) => isSimilarTrip(trip, candidate));
-      if (similarTrip === undefined || similarTrip.riderCount === 1) {
+      if (similarTrip === undefined) {
         return null;
       }
-      const riderIds = riders
-        .getRiders()
-        .filter((rider) => !rider.isArchived && similarTrip.riderIds.includes(rider.id))
-        .map((rider) => rider.id);
-      return { riderCount: similarTrip.riderCount, riderIds: riderIds.sort() };
+      const archivedRiders = riders.getRiders().filter((rider) => rider.isArchived);
+      const riderIds = similarTrip.riderIds.filter(
+        (riderId) => !archivedRiders.some((rider) => rider.id === riderId),
+      );
+      const riderCount = similarTrip.riderCount - (similarTrip.riderIds.length - riderIds.length);
+      return riderCount > 1 ? { riderCount, riderIds } : null;
     },
 
     /** Marks the trips as reviewed, with the riders that they have. */
@@ -66,6 +67,10 @@ export function createReviewService({ trips, riders, history, commit }: Storage,
           }
         }
       });
+    },
+
+    confirmAllTrips(): void {
+      commit(() => history.markAllReviewed(clock.getTimeMs()));
     },
 
     /** Applies `getMergeProposal(id)` in one transaction. Throws if there is none. */

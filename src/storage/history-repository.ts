@@ -1,3 +1,4 @@
+import type { TripDeparture } from '../domain/commute-rule';
 import type { MonthSummary } from '../domain/month-summary';
 import type { Trip } from '../domain/trip';
 import type { Database } from './database';
@@ -39,6 +40,21 @@ export function createHistoryRepository(database: Database) {
         'SELECT count(*) AS tripCount FROM visible_trips WHERE needs_review = 1',
       );
       return row?.tripCount ?? 0;
+    },
+
+    getReviewDepartures(): (TripDeparture & Pick<Trip, 'id'>)[] {
+      return database.queryAll(
+        `SELECT id, started_at_ms AS startedAtMs, distance_km AS distanceKm
+         FROM visible_trips WHERE needs_review = 1`,
+      );
+    },
+
+    markAllReviewed(updatedAtMs: number): void {
+      database.run(
+        `UPDATE trips SET needs_review = 0, updated_at_ms = ?
+         WHERE id IN (SELECT id FROM visible_trips WHERE needs_review = 1)`,
+        [updatedAtMs],
+      );
     },
 
     /** The reviewed trips that started in [`startMs`, `endMs`), newest first. */
