@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { calculateTripCost } from '../../src/domain/cost';
 import { HOUR_MS } from '../../src/domain/durations';
 import { canMergeTrips, mergeTrips } from '../../src/domain/trip-merge';
