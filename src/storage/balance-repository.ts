@@ -14,11 +14,10 @@ interface ActivityRange {
   lastTimeMs: number | null;
 }
 
-/** Visits the rider's trips only. */
-const RIDER_TRIPS = 'trip_riders JOIN visible_trips ON id = trip_id WHERE rider_id = ?';
-/** CROSS JOIN makes SQLite walk the start time index, so a time range or a LIMIT ends the walk. */
-const RIDER_TRIPS_BY_TIME =
-  'visible_trips CROSS JOIN trip_riders ON id = trip_id WHERE rider_id = ?';
+/** One row for each visible trip of a rider. */
+const SHARES = 'trip_riders WHERE rider_id = ? AND share_time_ms IS NOT NULL';
+const SHARES_WITH_TRIPS =
+  'trip_riders JOIN trips ON id = trip_id WHERE rider_id = ? AND share_time_ms IS NOT NULL';
 
 export function createBalanceRepository(database: Database) {
   /** An aggregate query without GROUP BY returns exactly one row. */
@@ -31,9 +30,9 @@ export function createBalanceRepository(database: Database) {
     getTotals(riderId: string, endMs = Number.MAX_SAFE_INTEGER): TotalsRow {
       return queryAggregate(
         `SELECT * FROM
-           (SELECT total(per_person_cost) AS sharesEuros, count(*) AS tripCount,
-              count(*) - count(per_person_cost) AS unpricedTripCount
-            FROM ${RIDER_TRIPS} AND started_at_ms < ?),
+           (SELECT total(share_euros) AS sharesEuros, count(*) AS tripCount,
+              count(*) - count(share_euros) AS unpricedTripCount
+            FROM ${SHARES} AND share_time_ms < ?),
            (SELECT coalesce(sum(amount_cents), 0) AS paidCents, count(*) AS paymentCount,
               max(paid_at_ms) AS lastPaidAtMs
             FROM payments WHERE rider_id = ? AND paid_at_ms < ?)`,
@@ -44,10 +43,10 @@ export function createBalanceRepository(database: Database) {
     /** Oldest first. `endMs` is exclusive. */
     getShares(riderId: string, startMs: number, endMs: number): TripShare[] {
       return database.queryAll(
-        `SELECT id AS tripId, started_at_ms AS startedAtMs, distance_km AS distanceKm,
-           rider_count AS riderCount, per_person_cost AS shareEuros
-         FROM ${RIDER_TRIPS_BY_TIME} AND started_at_ms >= ? AND started_at_ms < ?
-         ORDER BY started_at_ms, id`,
+        `SELECT id AS tripId, share_time_ms AS startedAtMs, distance_km AS distanceKm,
+           rider_count AS riderCount, share_euros AS shareEuros
+         FROM ${SHARES_WITH_TRIPS} AND share_time_ms >= ? AND share_time_ms < ?
+         ORDER BY share_time_ms, trip_id`,
         [riderId, startMs, endMs],
       );
     },
@@ -57,10 +56,10 @@ export function createBalanceRepository(database: Database) {
       const [summary] = database.queryAll<UnpaidTrips>(
         `SELECT tripCount, distanceKm, firstStartedAtMs, lastStartedAtMs FROM (
            SELECT count(*) OVER newer AS tripCount, sum(distance_km) OVER newer AS distanceKm,
-             started_at_ms AS firstStartedAtMs, max(started_at_ms) OVER newer AS lastStartedAtMs,
-             sum(per_person_cost) OVER newer AS sharesEuros
-           FROM ${RIDER_TRIPS_BY_TIME} AND per_person_cost IS NOT NULL
-           WINDOW newer AS (ORDER BY started_at_ms DESC, id DESC ROWS UNBOUNDED PRECEDING)
+             share_time_ms AS firstStartedAtMs, max(share_time_ms) OVER newer AS lastStartedAtMs,
+             sum(share_euros) OVER newer AS sharesEuros
+           FROM ${SHARES_WITH_TRIPS} AND share_euros IS NOT NULL
+           WINDOW newer AS (ORDER BY share_time_ms DESC, trip_id DESC ROWS UNBOUNDED PRECEDING)
          ) WHERE sharesEuros >= ? LIMIT 1`,
         [riderId, amountEuros],
       );
@@ -69,7 +68,7 @@ export function createBalanceRepository(database: Database) {
 
     getOldestUnpricedTripId(riderId: string): string | null {
       const [trip] = database.queryAll<{ id: string }>(
-        `SELECT id FROM ${RIDER_TRIPS} AND per_person_cost IS NULL ORDER BY started_at_ms LIMIT 1`,
+        `SELECT trip_id AS id FROM ${SHARES} AND share_euros IS NULL ORDER BY share_time_ms LIMIT 1`,
         [riderId],
       );
       return trip?.id ?? null;
@@ -79,7 +78,7 @@ export function createBalanceRepository(database: Database) {
     getActivityRange(riderId: string): ActivityRange {
       return queryAggregate(
         `SELECT min(timeMs) AS firstTimeMs, max(timeMs) AS lastTimeMs FROM (
-           SELECT started_at_ms AS timeMs FROM ${RIDER_TRIPS}
+           SELECT share_time_ms AS timeMs FROM ${SHARES}
            UNION ALL SELECT paid_at_ms FROM payments WHERE rider_id = ?)`,
         [riderId, riderId],
       );

@@ -36,6 +36,13 @@ const MIGRATIONS = [
   CREATE VIEW visible_trips AS
     SELECT * FROM trips WHERE status = 'completed' AND deletion_id IS NULL;
 
+  -- One row, which each location batch replaces. It does not exist while nothing is recorded.
+  CREATE TABLE detector_state (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    track_points_json TEXT NOT NULL,
+    summary_json TEXT NOT NULL
+  ) STRICT;
+
   CREATE TABLE riders (
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL,
@@ -45,9 +52,24 @@ const MIGRATIONS = [
   CREATE TABLE trip_riders (
     trip_id TEXT NOT NULL REFERENCES trips ON DELETE CASCADE,
     rider_id TEXT NOT NULL REFERENCES riders ON DELETE CASCADE,
+    -- Copies of started_at_ms and per_person_cost from visible_trips, and NULL for a hidden trip.
+    -- The triggers below maintain them, so that a balance is one index scan without a join.
+    share_time_ms INTEGER,
+    share_euros REAL,
     PRIMARY KEY (trip_id, rider_id)
   ) STRICT, WITHOUT ROWID;
-  CREATE INDEX trip_riders_by_rider ON trip_riders (rider_id);
+  CREATE INDEX shares_by_rider ON trip_riders (rider_id, share_time_ms, trip_id, share_euros)
+    WHERE share_time_ms IS NOT NULL;
+  CREATE TRIGGER copy_share_on_link AFTER INSERT ON trip_riders BEGIN
+    UPDATE trip_riders SET (share_time_ms, share_euros) =
+      (SELECT started_at_ms, per_person_cost FROM visible_trips WHERE id = NEW.trip_id)
+    WHERE trip_id = NEW.trip_id AND rider_id = NEW.rider_id;
+  END;
+  CREATE TRIGGER copy_share_on_update AFTER UPDATE ON trips BEGIN
+    UPDATE trip_riders SET (share_time_ms, share_euros) =
+      (SELECT started_at_ms, per_person_cost FROM visible_trips WHERE id = NEW.id)
+    WHERE trip_id = NEW.id;
+  END;
 
   CREATE TABLE payments (
     id TEXT PRIMARY KEY,
@@ -71,6 +93,9 @@ export function migrateDatabase(database: Database): void {
     PRAGMA synchronous = FULL;
     PRAGMA secure_delete = ON;
     PRAGMA foreign_keys = ON;
+    PRAGMA temp_store = MEMORY;
+    -- 8 MB, which holds the share index of 20,000 trips.
+    PRAGMA cache_size = -8000;
   `);
   MIGRATIONS.slice(version).forEach((migration, index) => {
     runInTransaction(database, () => {
