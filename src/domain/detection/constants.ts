@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '../durations';
 
-export const KMH_IN_MPS = 1 / 3.6;
+const KMH_IN_MPS = 1 / 3.6;
 
 // The product's thresholds.
 export const START_SPEED_MPS = 15 * KMH_IN_MPS;
@@ -49,10 +49,11 @@ export const PROBING_TIMEOUT_MS = 3 * MINUTE_MS;
 export const WALKING_PACE_DURATION_MS = 30 * SECOND_MS;
 /** Walking this far from the car and back takes the 5 minutes of the stop rule. */
 export const WALK_AWAY_DISTANCE_M = 200;
-/** The longest road tunnels in the Alps take 15 minutes, and a batch can be 5 minutes late. */
+/** A 20 km tunnel takes 15 minutes at 80 km/h, and a batch can be 5 minutes late. */
 export const SIGNAL_LOSS_TIMEOUT_MS = 20 * MINUTE_MS;
 
 // Delivery.
+/** Background batches can arrive minutes after their last fix. */
 export const MAX_DELIVERY_DELAY_MS = 5 * MINUTE_MS;
 export const BATCH_INTERVAL_MS = 10 * SECOND_MS;
 export const REORDER_WINDOW_MS = 6 * BATCH_INTERVAL_MS;

@@ -11,7 +11,7 @@ import {
   stopDrive,
 } from './state-machine';
 import { describeStatus, describeTrip, type DetectorStatus, type RecordedTrip } from './status';
-import { alignBatch } from './timeline';
+import { alignBatch, alignClock } from './timeline';
 
 export type { DetectorInput } from './events';
 export type { ActiveTrip, DetectorStatus, RecordedTrip } from './status';
@@ -87,8 +87,10 @@ export function advanceDetector(state: DetectorState, input: DetectorInput): Det
   const added = addEvents(previousWindow, fixes, motionEvents);
 
   const newestAtMs = getNewestFixAtMs(added.window);
-  const deliveryDelayMs =
-    newestAtMs > previousNewestAtMs ? nowMs - newestAtMs : state.summary.deliveryDelayMs;
+  // A cached fix from before the drive says nothing about the delay.
+  const isNewer = newestAtMs > previousNewestAtMs;
+  const isCached = newestAtMs < (added.machine.drive?.startedAtMs ?? 0);
+  const deliveryDelayMs = isNewer && !isCached ? nowMs - newestAtMs : state.summary.deliveryDelayMs;
   const ticked = applyTick(added.machine, nowMs - deliveryDelayMs);
   const machine = input.hasExitedGeofence ? startProbing(ticked.machine, nowMs) : ticked.machine;
 
@@ -109,9 +111,14 @@ export function advanceDetector(state: DetectorState, input: DetectorInput): Det
  */
 export function startLiveTrip(state: DetectorState, nowMs: number): DetectorState {
   const current = addEvents(readWindow(state), [], []);
-  const startedAtMs = nowMs + state.summary.clockOffsetMs;
-  const machine = startLiveDrive(current.machine, startedAtMs);
-  return buildState(closeWindow(current.window, machine), machine, state.summary);
+  const clockOffsetMs = alignClock(
+    nowMs,
+    state.summary.clockOffsetMs,
+    getNewestFixAtMs(current.window),
+  );
+  const machine = startLiveDrive(current.machine, nowMs + clockOffsetMs);
+  const timing = { ...state.summary, clockOffsetMs };
+  return buildState(closeWindow(current.window, machine), machine, timing);
 }
 
 /**

@@ -1,4 +1,5 @@
 import { SECOND_MS } from '../durations';
+import { isInRange, TIMESTAMP_MS_RANGE } from '../limits';
 import {
   MAX_ACCURACY_M,
   MAX_CAR_SPEED_MPS,
@@ -35,11 +36,11 @@ export type FixVerdict = 'outlier' | 'continues-run' | 'starts-run' | 'replaces-
 /** Returns null for an unusable fix, and maps an unknown or impossible speed to null. */
 export function validateFix(fix: LocationFix): ValidFix | null {
   const { timestampMs, latitude, longitude, accuracyM, speedMps } = fix;
-  const isInRange = Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180;
+  const isOnEarth = Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180;
   // Receivers without a position report (0, 0).
-  const hasPosition = isInRange && (latitude !== 0 || longitude !== 0);
+  const hasPosition = isOnEarth && (latitude !== 0 || longitude !== 0);
   const hasAccuracy = accuracyM !== null && accuracyM > 0 && Number.isFinite(accuracyM);
-  if (!hasPosition || !hasAccuracy || !Number.isFinite(timestampMs)) {
+  if (!hasPosition || !hasAccuracy || !isInRange(timestampMs, TIMESTAMP_MS_RANGE)) {
     return null;
   }
   const hasSpeed = speedMps !== null && speedMps > 0 && speedMps <= MAX_CAR_SPEED_MPS;

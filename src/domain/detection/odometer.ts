@@ -50,14 +50,26 @@ interface Segment {
   isSpeedReported: boolean;
 }
 
+/**
+ * A third of all fixes lie outside their accuracy radius. Over a long standstill some pair exceeds
+ * the sum of the radii, so pulling away takes twice that displacement.
+ */
+function calculateNoiseM({ anchor, lastFixAtMs, lastDrivingFix }: Odometer, fix: ValidFix): number {
+  const noiseM = Math.max(anchor.accuracyM + fix.accuracyM, MIN_DISPLACEMENT_M);
+  const isUnderWay =
+    lastDrivingFix !== null &&
+    lastFixAtMs - lastDrivingFix.timestampMs < REPORTED_SPEED_VALIDITY_MS;
+  return isUnderWay ? noiseM : 2 * noiseM;
+}
+
 /** Returns null while `fix` differs from the anchor by no more than position noise. */
-function measureSegment({ anchor, lastFixAtMs }: Odometer, fix: ValidFix): Segment | null {
+function measureSegment(odometer: Odometer, fix: ValidFix): Segment | null {
+  const { anchor, lastFixAtMs } = odometer;
   const lengthM = calculateDistanceM(anchor, fix);
   const isRecent = fix.timestampMs - lastFixAtMs <= REPORTED_SPEED_VALIDITY_MS;
   const reportedSpeedMps = isRecent ? fix.speedMps : null;
   const isReportedMoving = reportedSpeedMps !== null && reportedSpeedMps >= STOP_SPEED_MPS;
-  const noiseM = Math.max(anchor.accuracyM + fix.accuracyM, MIN_DISPLACEMENT_M);
-  if (!isReportedMoving && lengthM <= noiseM) {
+  if (!isReportedMoving && lengthM <= calculateNoiseM(odometer, fix)) {
     return null;
   }
   return {
@@ -80,7 +92,12 @@ export function advanceOdometer(
   activity: MotionActivity,
 ): Odometer {
   const segment = measureSegment(odometer, fix);
-  const next = { ...odometer, lastFixAtMs: fix.timestampMs };
+  const isMoving = segment !== null && segment.speedMps >= STOP_SPEED_MPS;
+  const standstillMs = fix.timestampMs - (odometer.lastMovementAtMs ?? fix.timestampMs);
+  // A live trip outlasts parking. What was pending by then was a walk.
+  const isParked = !isMoving && standstillMs >= STOP_DURATION_MS;
+  const pendingM = isParked ? 0 : odometer.pendingM;
+  const next = { ...odometer, lastFixAtMs: fix.timestampMs, pendingM };
   if (!segment) {
     return next;
   }
@@ -91,18 +108,16 @@ export function advanceOdometer(
     return next;
   }
 
-  // Only a live trip outlasts a stop. What was pending before the stop was a walk.
-  const standstillMs = odometer.lastFixAtMs - (odometer.lastMovementAtMs ?? odometer.lastFixAtMs);
-  next.pendingM = (standstillMs >= STOP_DURATION_MS ? 0 : odometer.pendingM) + segment.lengthM;
+  next.pendingM += segment.lengthM;
   if (activity === 'cycling' && segment.speedMps <= MAX_CYCLING_SPEED_MPS) {
     next.cyclingM += segment.lengthM;
   } else {
     next.nonCyclingM += segment.lengthM;
   }
-  if (segment.speedMps >= STOP_SPEED_MPS) {
+  if (isMoving) {
     next.lastMovementAtMs = fix.timestampMs;
   }
-  if (isDrivingSegment(segment, odometer.pendingM)) {
+  if (isDrivingSegment(segment, pendingM)) {
     next.lastDrivingFix = fix;
     next.drivenM += next.pendingM;
     next.pendingM = 0;

@@ -7,7 +7,7 @@ import { applyStartRule } from './start-rule';
 import { hasLostSignal, hasStopped, hasTimedOut } from './stop-rule';
 import { createParking, isStillDriving, type Parking, shouldWakeUp } from './wake-up-rule';
 
-/** The detector's rules over events in timestamp order. */
+/** The state that the detector's rules reach by applying events in timestamp order. */
 export interface MachineState {
   /** Null while idle. */
   drive: Drive | null;

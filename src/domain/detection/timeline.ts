@@ -46,8 +46,14 @@ export function alignBatch(
   const clockOffsetMs = previousOffsetMs + jumpMs;
   return {
     clockOffsetMs,
-    nowMs: input.nowMs + clockOffsetMs,
+    nowMs: Math.round(input.nowMs) + clockOffsetMs,
     fixes: [...futureFixes, ...shiftEvents(currentFixes, jumpMs)],
     motionEvents: shiftEvents((input.motionEvents ?? []).filter(namesActivity), clockOffsetMs),
   };
+}
+
+/** The offset that puts `nowMs` level with `newestKnownMs` if the clock was set back since. */
+export function alignClock(nowMs: number, previousOffsetMs: number, newestKnownMs: number): number {
+  const isSetBack = newestKnownMs > nowMs + previousOffsetMs + CLOCK_TOLERANCE_MS;
+  return isSetBack ? newestKnownMs - nowMs : previousOffsetMs;
 }
