@@ -1,0 +1,56 @@
+import type { activeTrip as english } from '../en/active-trip';
+
+export const activeTrip: typeof english = {
+  minimize: 'Minimieren',
+  stop: 'Beenden',
+  status: {
+    recording: 'Aufzeichnung läuft',
+    detected: 'Erkannte Fahrt läuft',
+    waitingForGps: 'Warte auf GPS',
+    signalLost: 'Kein GPS-Signal',
+    notRecording: 'Unterbrochen',
+  },
+  signalHint: {
+    waitingForGps: 'Es geht los, sobald du geortet bist.',
+    signalLost: 'Die Lücke wird danach mitgezählt.',
+  },
+  eachPays: 'Jede Person zahlt',
+  costSoFar: 'Spritkosten bisher',
+  totalSoFar: 'bisher insgesamt',
+  fuelUsed: '{{litres}} Liter verbraucht',
+  priceNeeded: 'Die Strecke wird gezählt. Für die Kosten fehlt noch der Spritpreis.',
+  enterPrice: 'Preis eintragen',
+  distance: 'Strecke',
+  time: 'Dauer',
+  unit: { minutes: 'Min.', hours: 'Std.' },
+  priceBasis: '{{fuel}} zu {{price}} pro Liter · {{consumption}}',
+  discarded: { live: 'Fahrt verworfen', auto: 'Die Fahrt war zu kurz zum Speichern' },
+  noDistance: {
+    title: 'Keine Strecke aufgezeichnet',
+    message: 'Die Fahrt steht noch bei 0 km. Falls du gefahren bist, trag die Strecke selbst ein.',
+    enter: 'Strecke eintragen',
+    discard: 'Fahrt verwerfen',
+    keepRecording: 'Weiter aufzeichnen',
+  },
+  distanceForm: {
+    title: 'Gefahrene Strecke',
+    hint: 'Die Fahrt endet mit dieser Strecke. Mitfahrende und Preis bleiben, wie sie sind.',
+    save: 'Fahrt speichern',
+  },
+  startBlocked: { title: 'Aufzeichnen geht noch nicht', addManually: 'Fahrt manuell eintragen' },
+  problem: {
+    locationServicesOff: 'Die Ortung ist ausgeschaltet. Schalte sie ein, um die Strecke zu messen.',
+    permissionNeeded: 'Fuel Split braucht deinen Standort, um die Strecke zu messen.',
+    permissionDenied: 'Erlaube Fuel Split den Standort, um die Strecke zu messen.',
+    approximateLocation: 'Der ungefähre Standort reicht nicht. Schalte den genauen Standort ein.',
+    alwaysDenied: 'Erkannte Fahrten brauchen den Standortzugriff „Immer“.',
+    backgroundThrottled: 'Dein Handy hat die Aufzeichnung im Hintergrund beendet.',
+    trackingFailed: 'GPS ließ sich nicht starten.',
+    storageFailed: 'Die Fahrt lässt sich nicht speichern. Gib Speicherplatz auf deinem Handy frei.',
+  },
+  fix: {
+    openSettings: 'Einstellungen öffnen',
+    requestPermission: 'Standort erlauben',
+    retry: 'Erneut versuchen',
+  },
+};
