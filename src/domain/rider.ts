@@ -30,7 +30,7 @@ export function getMinimumRiderCount(riderIds: readonly string[]): number {
  */
 export function toggleRider(selection: RiderSelection, riderId: string): RiderSelection {
   const { riderCount, riderIds } = selection;
-  const hasGuests = riderCount > getMinimumRiderCount(riderIds);
+  const hasGuests = getGuestCount(selection) > 0;
   if (riderIds.includes(riderId)) {
     return {
       riderCount: hasGuests ? riderCount : riderCount - 1,
@@ -52,4 +52,14 @@ export function isSameSelection(left: RiderSelection, right: RiderSelection): bo
     left.riderIds.length === right.riderIds.length &&
     left.riderIds.every((riderId) => right.riderIds.includes(riderId))
   );
+}
+
+/** The riders who are neither the driver nor named. */
+export function getGuestCount({ riderCount, riderIds }: RiderSelection): number {
+  return riderCount - getMinimumRiderCount(riderIds);
+}
+
+/** In the order of `riders`. */
+export function getRiderNames(riders: readonly Rider[], riderIds: readonly string[]): string[] {
+  return riders.filter((rider) => riderIds.includes(rider.id)).map((rider) => rider.name);
 }

@@ -55,6 +55,11 @@ export function createNumberFormatters(language: Language, t: TFunction) {
       return `${formatNumber(roundToDecimals(distanceKm, 1), options)}${NO_BREAK_SPACE}km`;
     },
 
+    /** "23.46 km", for a formula that the reader may recalculate. */
+    formatExactDistance(distanceKm: number): string {
+      return `${formatDecimal(distanceKm, 1, 2)}${NO_BREAK_SPACE}km`;
+    },
+
     /** "7.0 L/100 km" or "7,0 l/100 km" */
     formatConsumption(consumptionL100: number): string {
       const unit = t('common.consumptionUnit');

@@ -5,6 +5,7 @@ import { home as homeDe } from './de/home';
 import { manualPrice as manualPriceDe } from './de/manual-price';
 import { notifications as notificationsDe } from './de/notifications';
 import { shell as shellDe } from './de/shell';
+import { trip as tripDe } from './de/trip';
 import { validation as validationDe } from './de/validation';
 import { activeTrip } from './en/active-trip';
 import { backup } from './en/backup';
@@ -13,6 +14,7 @@ import { home } from './en/home';
 import { manualPrice } from './en/manual-price';
 import { notifications } from './en/notifications';
 import { shell } from './en/shell';
+import { trip } from './en/trip';
 import { validation } from './en/validation';
 
 export const english = {
@@ -23,6 +25,7 @@ export const english = {
   manualPrice,
   notifications,
   shell,
+  trip,
   validation,
 };
 
@@ -34,6 +37,7 @@ export const german: typeof english = {
   manualPrice: manualPriceDe,
   notifications: notificationsDe,
   shell: shellDe,
+  trip: tripDe,
   validation: validationDe,
 };
 

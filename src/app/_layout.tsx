@@ -1,0 +1,38 @@
+import { Stack, ThemeProvider } from 'expo-router';
+
+import { ToastHost } from '../components/toast';
+import { useStoreValue } from '../hooks/use-store-value';
+import {
+  MODAL,
+  NO_HEADER,
+  useNavigationTheme,
+  useStackOptions,
+  useTabBarHeight,
+} from '../screens/shell/navigation-options';
+
+export { UnexpectedErrorScreen as ErrorBoundary } from '../screens/shell/unexpected-error-screen';
+
+/** A screen that a link or a notification opens has the tabs below it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout() {
+  const { onboardingDone } = useStoreValue('settings');
+
+  return (
+    <ThemeProvider value={useNavigationTheme()}>
+      <Stack screenOptions={useStackOptions()}>
+        <Stack.Protected guard={onboardingDone}>
+          <Stack.Screen name="(tabs)" options={NO_HEADER} />
+          <Stack.Screen name="trip/new" options={MODAL} />
+          <Stack.Screen name="trip/[id]/index" />
+          <Stack.Screen name="trip/[id]/edit" options={MODAL} />
+        </Stack.Protected>
+        <Stack.Protected guard={!onboardingDone}>
+          <Stack.Screen name="onboarding" options={NO_HEADER} />
+        </Stack.Protected>
+        <Stack.Screen name="+not-found" options={NO_HEADER} />
+      </Stack>
+      <ToastHost bottomClearance={useTabBarHeight()} />
+    </ThemeProvider>
+  );
+}

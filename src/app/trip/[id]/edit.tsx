@@ -1,0 +1,1 @@
+export { EditTripScreen as default } from '../../../screens/trip-form/edit-trip-screen';

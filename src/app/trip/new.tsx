@@ -1,0 +1,1 @@
+export { AddTripScreen as default } from '../../screens/trip-form/add-trip-screen';

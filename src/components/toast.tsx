@@ -1,0 +1,124 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toast, Toaster } from 'sonner-native';
+
+import { Text } from './text';
+import { TextButton } from './text-button';
+import { createThemedStyles, HeroTheme, radii, spacing, useTheme } from './theme';
+
+const ERROR_TOASTER_ID = 'errors';
+const ERROR_DURATION_MS = 6000;
+/** sonner-native evicts the oldest toast beyond this count, and each deletion needs its own undo. */
+const MAXIMUM_TOAST_COUNT = 100;
+
+interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface ToastCardProps {
+  message: string;
+  description?: string;
+  action?: ToastAction;
+  isError?: boolean;
+}
+
+function ErrorIcon() {
+  return <CircleAlert size={20} color={useTheme().colors.danger} />;
+}
+
+function ToastCard({ message, description, action, isError }: ToastCardProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.card}>
+      <HeroTheme>
+        {isError && <ErrorIcon />}
+        <View role="alert" style={styles.message}>
+          <Text>{message}</Text>
+          {description ? (
+            <Text variant="caption" tone="secondary" numberOfLines={3}>
+              {description}
+            </Text>
+          ) : null}
+        </View>
+        {action && <TextButton {...action} />}
+      </HeroTheme>
+    </View>
+  );
+}
+
+interface ToastOptions {
+  /** A toast with the id of a visible one replaces it. Defaults to the message. */
+  id?: string;
+  description?: string;
+  /** Pressing it also dismisses the toast. */
+  action?: ToastAction;
+  durationMs?: number;
+}
+
+export function showToast(message: string, options: ToastOptions = {}): void {
+  const { id = message, description, action, durationMs } = options;
+  const dismissingAction = action && {
+    label: action.label,
+    onPress() {
+      dismissToast(id);
+      action.onPress();
+    },
+  };
+  toast.custom(
+    <ToastCard message={message} description={description} action={dismissingAction} />,
+    {
+      id,
+      duration: durationMs,
+    },
+  );
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Appears at the top, where the keyboard cannot cover it and it covers no submit button. */
+export function showErrorToast(message: string): void {
+  toast.custom(<ToastCard message={message} isError />, {
+    id: message,
+    toasterId: ERROR_TOASTER_ID,
+    duration: ERROR_DURATION_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function dismissToast(id: string): void {
+  toast.dismiss(id);
+}
+
+/** `bottomClearance` is the height above the bottom inset that toasts leave uncovered. */
+export function ToastHost({ bottomClearance }: { bottomClearance: number }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <>
+      <Toaster
+        position="bottom-center"
+        offset={insets.bottom + bottomClearance + spacing.md}
+        visibleToasts={MAXIMUM_TOAST_COUNT}
+        swipeToDismissDirection="left"
+        gap={spacing.sm}
+      />
+      <Toaster id={ERROR_TOASTER_ID} position="top-center" gap={spacing.sm} />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 52,
+    marginHorizontal: spacing.screen,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: colors.toast,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.22)',
+  },
+  message: { flex: 1, paddingVertical: spacing.sm },
+}));

@@ -1,0 +1,15 @@
+import { router } from 'expo-router';
+
+import { useServices } from '../../hooks/use-services';
+import { TripForm } from './trip-form';
+
+export function AddTripScreen() {
+  const { trips } = useServices();
+  return (
+    <TripForm
+      trip={null}
+      onSave={trips.createTrip}
+      onSaved={(id) => router.replace({ pathname: '/trip/[id]', params: { id } })}
+    />
+  );
+}

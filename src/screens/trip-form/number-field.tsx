@@ -1,0 +1,45 @@
+import type { Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TextField, type TextFieldHandle } from '../../components/text-field';
+import type { TripNumberField } from '../../domain/trip-form';
+import { useFormat } from '../../hooks/use-format';
+import type { TripFormState } from './use-trip-form';
+
+/** The minimum and maximum decimal count of a prefilled value. Three would make a distance ambiguous. */
+const DECIMAL_COUNTS = { distance: [0, 2], consumption: [1, 2], price: [2, 3] } as const;
+
+interface NumberFieldProps {
+  form: TripFormState;
+  field: TripNumberField;
+  unit: string;
+  autoFocus?: boolean;
+  ref: Ref<TextFieldHandle>;
+}
+
+export function NumberField({ form, field, ...fieldProps }: NumberFieldProps) {
+  const { t } = useTranslation();
+  const { formatDecimal } = useFormat();
+  const { values, touched, submitCount, setFieldValue, setFieldTouched } = form.formik;
+  const [minimumDecimalCount, maximumDecimalCount] = DECIMAL_COUNTS[field];
+  const prefilledValue = form.prefill[field];
+  const prefilledText =
+    prefilledValue === null
+      ? ''
+      : formatDecimal(prefilledValue, minimumDecimalCount, maximumDecimalCount);
+  const error = form.errors[field];
+  const isErrorVisible = submitCount > 0 || (touched[field] && values[field] !== null);
+
+  return (
+    <TextField
+      {...fieldProps}
+      label={t(`trip.form.${field}`)}
+      value={values[field] ?? prefilledText}
+      error={error && isErrorVisible ? t(error) : undefined}
+      isDecimal
+      selectTextOnFocus
+      onChangeText={(text) => setFieldValue(field, text)}
+      onBlur={() => setFieldTouched(field)}
+    />
+  );
+}
