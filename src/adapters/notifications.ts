@@ -1,6 +1,6 @@
 import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type {
   LocalNotification,
@@ -10,10 +10,10 @@ import type {
 
 const CHANNEL_ID = 'trips';
 
-const targetSchema: z.ZodType<NotificationTarget> = z.union([
-  z.object({ screen: z.literal('trip'), tripId: z.string() }),
-  z.object({ screen: z.literal('activeTrip') }),
-  z.object({ screen: z.literal('home') }),
+const targetSchema: v.GenericSchema<NotificationTarget> = v.union([
+  v.object({ screen: v.literal('trip'), tripId: v.string() }),
+  v.object({ screen: v.literal('activeTrip') }),
+  v.object({ screen: v.literal('home') }),
 ]);
 
 async function submitNotification(
@@ -38,9 +38,9 @@ function subscribeToOpen(listener: (target: NotificationTarget) => void): () => 
   function handleResponse(response: ExpoNotifications.NotificationResponse): void {
     // The module keeps the last response, which the next subscriber would open a second time.
     ExpoNotifications.clearLastNotificationResponse();
-    const target = targetSchema.safeParse(response.notification.request.content.data);
+    const target = v.safeParse(targetSchema, response.notification.request.content.data);
     if (target.success) {
-      listener(target.data);
+      listener(target.output);
     }
   }
 

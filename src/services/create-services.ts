@@ -1,5 +1,6 @@
 import { createLocalization } from '../i18n/localization';
 import { createStorage, type Storage } from '../storage/create-storage';
+import { createBackupService } from './backup/backup-service';
 import { createBalanceService } from './balance-service';
 import { createCommuteRuleService } from './commute-rule-service';
 import { createHistoryService } from './history-service';
@@ -52,5 +53,6 @@ export function createServices(ports: Ports) {
     history: createHistoryService(storage),
     review: createReviewService(storage, ports.clock),
     tripDeletion: createTripDeletionService(storage, ports),
+    backup: createBackupService(storage, ports, localization),
   };
 }

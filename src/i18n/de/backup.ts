@@ -1,0 +1,53 @@
+export const backup = {
+  fileName: { backup: 'fuel-split-backup', csv: 'fuel-split-fahrten' },
+  csvColumns: {
+    date: 'Datum',
+    time: 'Uhrzeit',
+    distance: 'Strecke (km)',
+    fuel: 'Kraftstoff',
+    consumption: 'Verbrauch (l/100 km)',
+    price: 'Preis pro Liter (EUR)',
+    totalCost: 'Gesamt (EUR)',
+    riderCount: 'Personen',
+    perPersonCost: 'Pro Person (EUR)',
+    riderNames: 'Mitfahrende',
+    source: 'Quelle',
+    note: 'Notiz',
+  },
+  problemTitle: {
+    invalid: 'Die Datei ist kein gültiges Backup',
+    unreadable: 'Die Datei lässt sich nicht lesen',
+    newerVersion: 'Aktualisiere die App für dieses Backup',
+    tripIsRecording: 'Beende zuerst die laufende Fahrt',
+  },
+  problem: {
+    tooLarge: 'Die Datei ist größer als {{sizeMb}} MB.',
+    empty: 'Die Datei ist leer.',
+    notUtf8:
+      'Die Datei ist kein UTF-8-Text. Falls du sie bearbeitet hast, speichere sie erneut als UTF-8.',
+    notJson: 'Die Datei enthält kein JSON. Der Name eines Backups endet auf „.json“.',
+    damagedJson: 'Die Datei ist unvollständig oder ihr JSON ist beschädigt.',
+    notBackup: 'Die Datei hat keine „schemaVersion“ und stammt daher nicht aus Fuel Split.',
+    newerVersion: 'Es wurde mit einer neueren Version von Fuel Split erstellt.',
+    tripIsRecording: 'Die Datei enthält die Fahrt, die gerade aufgezeichnet wird.',
+    entry: {
+      trips: 'Fahrt {{number}}',
+      riderProfiles: 'Person {{number}}',
+      payments: 'Zahlung {{number}}',
+      commuteRules: 'Pendelregel {{number}}',
+    },
+    quoted: '„{{text}}“',
+    invalidEntry: 'Der Eintrag darf nicht {{value}} sein.',
+    missingValue: '„{{field}}“ fehlt.',
+    invalidValue: '„{{field}}“ darf nicht {{value}} sein.',
+    quotedNumber: '„{{field}}“ ist der Text {{value}}. Schreib die Zahl ohne Anführungszeichen.',
+    invalidTimestamp:
+      '„{{field}}“ ist {{value}} und damit kein gültiger Zeitpunkt wie 2027-01-11T07:42:00Z.',
+    missingOffset: '„{{field}}“ ist {{value}}, ohne Zeitzone. Ergänze zum Beispiel Z oder +01:00.',
+    endBeforeStart: '„{{field}}“ ist {{value}} und liegt damit vor „startedAt“.',
+    riderIdsMismatch:
+      '„{{field}}“ ist {{value}}. Jede Person darf nur einmal vorkommen, und „riders“ muss alle samt dir zählen.',
+    duplicateId: 'Die „{{field}}“ {{value}} kommt doppelt vor.',
+    unknownRider: '„{{field}}“ nennt {{value}}, doch diese Person fehlt in „riderProfiles“.',
+  },
+};

@@ -1,0 +1,73 @@
+import type { ChangeCounts, ConflictResolution } from '../domain/backup/merge-records';
+import type { Trip } from '../domain/trip';
+import { createPlaceholders, runInTransaction, type Database } from './database';
+import { toColumnValues, TRIP_COLUMNS } from './trip-rows';
+
+const COLUMN_LIST = TRIP_COLUMNS.join(', ');
+const INSERT_SQL = `INSERT INTO staged_trips VALUES (${createPlaceholders(TRIP_COLUMNS.length + 1)})`;
+
+/** A trip with a pending deletion counts as absent. */
+const IS_STORED = 'EXISTS (SELECT 1 FROM visible_trips AS trip WHERE trip.id = staged.id)';
+
+const IS_IDENTICAL = `EXISTS (
+  SELECT 1 FROM visible_trips AS trip
+  WHERE trip.id = staged.id
+    AND ${TRIP_COLUMNS.map((column) => `trip.${column} IS staged.${column}`).join(' AND ')}
+    AND (SELECT count(*) FROM trip_riders WHERE trip_id = trip.id) = json_array_length(rider_ids)
+    AND NOT EXISTS (
+      SELECT 1 FROM json_each(rider_ids) WHERE NOT EXISTS (
+        SELECT 1 FROM trip_riders WHERE trip_id = trip.id AND rider_id = value)))`;
+
+/**
+ * Collects an import's trips in an in-memory table, one short transaction per chunk. The import's
+ * own transaction then only copies rows inside SQLite, and no transaction spans an `await`.
+ */
+export function createTripStaging(database: Database) {
+  return {
+    createTable(): void {
+      database.execute(`
+        CREATE TEMP TABLE staged_trips AS SELECT ${COLUMN_LIST}, '' AS rider_ids FROM trips LIMIT 0
+      `);
+    },
+
+    dropTable(): void {
+      database.execute('DROP TABLE IF EXISTS temp.staged_trips');
+    },
+
+    addTrips(trips: Trip[]): void {
+      runInTransaction(database, () => {
+        for (const trip of trips) {
+          database.run(INSERT_SQL, [...toColumnValues(trip), JSON.stringify(trip.riderIds)]);
+        }
+      });
+    },
+
+    hasTrip(id: string): boolean {
+      return database.queryAll('SELECT 1 FROM staged_trips WHERE id = ?', [id]).length > 0;
+    },
+
+    countChanges(): ChangeCounts {
+      const [counts] = database.queryAll<ChangeCounts>(`
+        SELECT count(*) FILTER (WHERE NOT ${IS_STORED}) AS newCount,
+          count(*) FILTER (WHERE ${IS_STORED} AND NOT ${IS_IDENTICAL}) AS conflictCount
+        FROM staged_trips AS staged`);
+      return { newCount: counts?.newCount ?? 0, conflictCount: counts?.conflictCount ?? 0 };
+    },
+
+    /** Call it inside a transaction, after the riders are stored. Returns the written trip count. */
+    mergeTrips(resolution: ConflictResolution): number {
+      const isSkipped = resolution === 'keep' ? IS_STORED : IS_IDENTICAL;
+      database.run(`DELETE FROM staged_trips AS staged WHERE ${isSkipped}`);
+      // The new row has no deletion_id, so the timer of a pending deletion cannot remove it.
+      database.run('DELETE FROM trips WHERE id IN (SELECT id FROM staged_trips)');
+      database.run(`INSERT INTO trips (${COLUMN_LIST}) SELECT ${COLUMN_LIST} FROM staged_trips`);
+      database.run(`
+        INSERT INTO trip_riders (trip_id, rider_id)
+        SELECT staged.id, value FROM staged_trips AS staged, json_each(rider_ids)`);
+      const [row] = database.queryAll<{ tripCount: number }>(
+        'SELECT count(*) AS tripCount FROM staged_trips',
+      );
+      return row?.tripCount ?? 0;
+    },
+  };
+}
