@@ -4,6 +4,9 @@ import { common as commonDe } from './de/common';
 import { home as homeDe } from './de/home';
 import { manualPrice as manualPriceDe } from './de/manual-price';
 import { notifications as notificationsDe } from './de/notifications';
+import { history as historyDe } from './de/history';
+import { review as reviewDe } from './de/review';
+import { rules as rulesDe } from './de/rules';
 import { shell as shellDe } from './de/shell';
 import { trip as tripDe } from './de/trip';
 import { validation as validationDe } from './de/validation';
@@ -13,6 +16,9 @@ import { common } from './en/common';
 import { home } from './en/home';
 import { manualPrice } from './en/manual-price';
 import { notifications } from './en/notifications';
+import { history } from './en/history';
+import { review } from './en/review';
+import { rules } from './en/rules';
 import { shell } from './en/shell';
 import { trip } from './en/trip';
 import { validation } from './en/validation';
@@ -24,6 +30,9 @@ export const english = {
   home,
   manualPrice,
   notifications,
+  history,
+  review,
+  rules,
   shell,
   trip,
   validation,
@@ -36,6 +45,9 @@ export const german: typeof english = {
   home: homeDe,
   manualPrice: manualPriceDe,
   notifications: notificationsDe,
+  history: historyDe,
+  review: reviewDe,
+  rules: rulesDe,
   shell: shellDe,
   trip: tripDe,
   validation: validationDe,

@@ -1,0 +1,38 @@
+export const review = {
+  title: 'Review',
+  intro_one: '{{count}} detected trip. Who rode along?',
+  intro_other: '{{count}} detected trips. Who rode along?',
+  confirm: 'Confirm',
+  setRiders: 'Set riders',
+  notMyCar: 'Not my car',
+  suggestion: 'With {{riders}}',
+  confirmAll: {
+    action: 'Confirm all',
+    title: 'Confirm {{count}} trips?',
+    message: 'They stay as they are. You can still set their riders in History.',
+  },
+  merge: {
+    action: 'Merge with previous trip',
+    title: 'Merge into one trip?',
+    message:
+      'This trip is added to the one before it ({{previousTrip}}). Together: {{mergedTrip}}. This can’t be undone.',
+    confirm: 'Merge',
+    done: 'Trips merged',
+  },
+  empty: {
+    title: 'Nothing to review',
+    message: 'Detected trips wait here until you say who rode along. A rule can do that for you.',
+  },
+  riders: {
+    balanceChanges: 'Balance changes',
+    noBalanceChanges: 'Nobody’s balance changes.',
+    mixed: 'These trips have different riders. Saving gives them all the same ones.',
+    saved: 'Riders saved',
+    ruleOffer: 'Riders saved. Same people every time?',
+    createRule: 'Create rule',
+    missing: {
+      title: 'These trips no longer exist',
+      message: 'They may have been deleted or merged.',
+    },
+  },
+};

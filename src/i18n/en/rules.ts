@@ -1,0 +1,51 @@
+export const rules = {
+  title: 'Commute rules',
+  add: 'Add rule',
+  intro: 'A detected trip that matches a rule gets its riders automatically.',
+  empty: {
+    title: 'No rules yet',
+    message: 'Say once who rides along on your commute, and matching trips are split for you.',
+  },
+  detection: {
+    off: 'Trip detection is off. Rules apply to detected trips only.',
+    paused: 'Trip detection is paused. Rules apply to detected trips only.',
+    needsAttention: 'Trip detection isn’t working right now. Rules apply to detected trips only.',
+    action: 'Go to Settings',
+  },
+  everyDay: 'Every day',
+  approximateDistance: 'about {{distance}}',
+  noRiders: 'All riders are archived',
+  editor: {
+    newTitle: 'New rule',
+    editTitle: 'Edit rule',
+    weekdays: 'Days',
+    trip: 'Departure and distance',
+    startTime: 'From',
+    endTime: 'Until',
+    nextDay: 'On the next day',
+    distance: 'Approximate distance',
+    tolerance: 'Matches trips from {{minimum}} to {{maximum}}.',
+    toleranceHint: 'Trips up to 20% shorter or longer match too.',
+    riders: 'Who rides along?',
+    save: 'Save rule',
+    delete: 'Delete rule',
+  },
+  errors: {
+    weekdays: 'Choose at least one day',
+    endMinute: 'Choose a time other than the start',
+    riderIds: 'Choose at least one rider',
+  },
+  deleteDialog: {
+    title: 'Delete this rule?',
+    message: 'Trips that are already saved keep their riders.',
+  },
+  applyDialog: {
+    title: 'Rule saved',
+    message_one: 'It matches {{count}} trip that is waiting for review. Add {{riders}} to it?',
+    message_other:
+      'It matches {{count}} trips that are waiting for review. Add {{riders}} to them?',
+    apply: 'Add riders',
+    skip: 'Not now',
+  },
+  missing: { title: 'This rule no longer exists', message: 'It may have been deleted.' },
+};
