@@ -1,4 +1,5 @@
 import { createStore, type Value } from 'tinybase/store';
+import type { DetectionStatus, LiveFigures, RecordingProblem } from '../domain/recording-status';
 import type { Settings } from '../domain/settings';
 import type { Vehicle } from '../domain/vehicle';
 
@@ -9,6 +10,11 @@ export interface AppState {
   /** Increments with each commit, upon which the visible screen repeats its SQL queries. */
   dataRevision: number;
   isRefreshingPrice: boolean;
+  /** Null without an active trip. The only value that a location batch changes. */
+  liveFigures: LiveFigures | null;
+  /** Why the active trip is not recording properly. */
+  activeTripProblem: RecordingProblem | null;
+  detectionStatus: DetectionStatus;
 }
 
 export type AppStore = ReturnType<typeof createAppStore>;

@@ -2,6 +2,7 @@ import { createAppStore } from './app-store';
 import { createBalanceRepository } from './balance-repository';
 import { runInTransaction, type Database } from './database';
 import { createHistoryRepository } from './history-repository';
+import { createDetectorRepository } from './detector-repository';
 import { migrateDatabase } from './migrations';
 import { createPaymentRepository } from './payment-repository';
 import { createRecordRepository } from './record-repository';
@@ -18,6 +19,9 @@ export function createStorage(database: Database) {
     settings: records.get('settings'),
     dataRevision: 0,
     isRefreshingPrice: false,
+    liveFigures: null,
+    activeTripProblem: null,
+    detectionStatus: { state: 'off', problem: null },
   });
 
   /** Runs `operation` in one transaction, and updates the store once that is on disk. */
@@ -39,6 +43,7 @@ export function createStorage(database: Database) {
     records,
     trips: createTripRepository(database),
     history: createHistoryRepository(database),
+    detector: createDetectorRepository(database),
     riders: createRiderRepository(database),
     payments: createPaymentRepository(database),
     balances: createBalanceRepository(database),

@@ -14,6 +14,9 @@ interface Records {
   personalApiKey: string | null;
   payoutDetails: PayoutDetails;
   commuteRules: CommuteRule[];
+  detectionPausedUntilMs: number | null;
+  /** True once the driver has been notified of the current detection problem. */
+  isAttentionNotified: boolean;
 }
 
 const DEFAULT_RECORDS: Records = {
@@ -24,6 +27,8 @@ const DEFAULT_RECORDS: Records = {
   personalApiKey: null,
   payoutDetails: EMPTY_PAYOUT_DETAILS,
   commuteRules: [],
+  detectionPausedUntilMs: null,
+  isAttentionNotified: false,
 };
 
 export function createRecordRepository(database: Database) {

@@ -1,9 +1,5 @@
 import * as Location from 'expo-location';
-import {
-  ensureBackgroundSessionStarted,
-  getBackgroundSessionStatus,
-  stopBackgroundSession,
-} from 'expo-location/next';
+import { Location as NextLocation } from 'expo-location/next';
 import * as TaskManager from 'expo-task-manager';
 import { AppState, Platform } from 'react-native';
 
@@ -96,10 +92,13 @@ export function createLocationTracker(): LocationTracker {
   return {
     setTracking,
     startBackgroundSession: ({ title, body }) =>
-      ensureBackgroundSessionStarted({ notificationTitle: title, notificationBody: body }),
-    stopBackgroundSession,
+      NextLocation.ensureBackgroundSessionStarted({
+        notificationTitle: title,
+        notificationBody: body,
+      }),
+    stopBackgroundSession: NextLocation.stopBackgroundSession,
     // getBackgroundSessionStatus throws on iOS, which does not throttle.
     isBackgroundThrottled: () =>
-      Platform.OS === 'android' && !getBackgroundSessionStatus().unthrottled,
+      Platform.OS === 'android' && !NextLocation.getBackgroundSessionStatus().unthrottled,
   };
 }

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { ensureBackgroundSessionStarted, getBackgroundSessionStatus } from 'expo-location/next';
+import { Location as NextLocation } from 'expo-location/next';
 import * as TaskManager from 'expo-task-manager';
 import { AppState, Platform } from 'react-native';
 
@@ -18,15 +18,18 @@ jest.mock('expo-location', () => ({
   getMotionActivityPermissionsAsync: jest.fn(),
 }));
 jest.mock('expo-location/next', () => ({
-  ensureBackgroundSessionStarted: jest.fn(),
-  stopBackgroundSession: jest.fn(),
-  getBackgroundSessionStatus: jest.fn(),
+  Location: {
+    ensureBackgroundSessionStarted: jest.fn(),
+    stopBackgroundSession: jest.fn(),
+    getBackgroundSessionStatus: jest.fn(),
+  },
 }));
 
 const NOTIFICATION = { title: 'Recording', body: 'Tap to open' };
 const IDLE = { mode: 'idle', parkedPosition: { latitude: 52.52, longitude: 13.405 } };
 const LIVE = { mode: 'live', notification: NOTIFICATION };
 
+const { ensureBackgroundSessionStarted, getBackgroundSessionStatus } = NextLocation;
 const tracker = createLocationTracker();
 const optionsByTask = new Map();
 

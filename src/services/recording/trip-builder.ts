@@ -1,0 +1,77 @@
+import type { RecordedTrip } from '../../domain/detection/detector';
+import { getMinimumRiderCount } from '../../domain/rider';
+import type { Trip } from '../../domain/trip';
+import type { Storage } from '../../storage/create-storage';
+import type { CommuteRuleService } from '../commute-rule-service';
+import type { Ports } from '../ports/ports';
+import type { PriceService } from '../prices/price-service';
+
+export type TripBuilder = ReturnType<typeof createTripBuilder>;
+
+/** Turns the detector's measurements into trips. It writes nothing. */
+export function createTripBuilder(
+  { records }: Storage,
+  { clock, createId }: Ports,
+  prices: PriceService,
+  commuteRules: CommuteRuleService,
+) {
+  function applyProgress(trip: Trip, progress: RecordedTrip): Trip {
+    return {
+      ...trip,
+      source: progress.source,
+      // iOS timestamps can be fractional.
+      startedAtMs: Math.round(progress.startedAtMs),
+      endedAtMs: Math.round(progress.endedAtMs),
+      distanceKm: progress.distanceKm,
+      needsReview: trip.needsReview && progress.source === 'auto',
+      updatedAtMs: clock.getTimeMs(),
+    };
+  }
+
+  function applyCommuteRule(trip: Trip): Trip {
+    const riderIds = commuteRules.findRuleRiders(trip).map((rider) => rider.id);
+    return riderIds.length === 0
+      ? trip
+      : {
+          ...trip,
+          riderIds: riderIds.sort(),
+          riderCount: getMinimumRiderCount(riderIds),
+          needsReview: false,
+        };
+  }
+
+  return {
+    applyProgress,
+
+    /** A recording trip with the current vehicle and the known price, which can be null. */
+    createTrip(source: RecordedTrip['source']): Trip {
+      const { fuelType, consumptionL100 } = records.get('vehicle');
+      const price = prices.getCurrentPrice(fuelType);
+      const nowMs = clock.getTimeMs();
+      return {
+        id: createId(),
+        source,
+        status: 'recording',
+        startedAtMs: nowMs,
+        endedAtMs: nowMs,
+        distanceKm: 0,
+        riderCount: 1,
+        riderIds: [],
+        needsReview: source === 'auto',
+        fuelType,
+        consumptionL100,
+        pricePerLitre: price?.pricePerLitre ?? null,
+        priceSource: price?.priceSource ?? null,
+        note: null,
+        createdAtMs: nowMs,
+        updatedAtMs: nowMs,
+      };
+    },
+
+    /** A commute rule sets the riders of a detected trip unless the driver has set them. */
+    completeTrip(trip: Trip, recordedTrip: RecordedTrip): Trip {
+      const completedTrip: Trip = { ...applyProgress(trip, recordedTrip), status: 'completed' };
+      return completedTrip.needsReview ? applyCommuteRule(completedTrip) : completedTrip;
+    },
+  };
+}
