@@ -1,3 +1,4 @@
+import { isInRange, TIMESTAMP_MS_RANGE } from '../../domain/limits';
 import type { DetectionStatus, RecordingProblem } from '../../domain/recording-status';
 import type { Storage } from '../../storage/create-storage';
 import type { Ports } from '../ports/ports';
@@ -62,8 +63,8 @@ export function createDetectionService(
     /** Like `disable`, but detection resumes at `untilMs` without the app being opened. */
     async pause(untilMs: number): Promise<void> {
       const nowMs = clock.getTimeMs();
-      if (!Number.isFinite(untilMs) || untilMs <= nowMs) {
-        throw new RangeError(`untilMs must be after ${nowMs}, received ${untilMs}`);
+      if (untilMs <= nowMs || !isInRange(untilMs, TIMESTAMP_MS_RANGE)) {
+        throw new RangeError(`untilMs must be a timestamp after ${nowMs}, received ${untilMs}`);
       }
       commit(() => records.set('detectionPausedUntilMs', untilMs));
       await engine.synchronize();

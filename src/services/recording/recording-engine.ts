@@ -35,6 +35,7 @@ export async function runEffect(effect: () => unknown): Promise<void> {
 export function createRecordingEngine(storage: Storage, { clock }: Ports, parts: RecordingParts) {
   const { recorder, pricing, tracking, notifier, monitor } = parts;
   let lastSynchronization = Promise.resolve();
+  let lastPriceRefresh = Promise.resolve();
   let cancelTick: (() => void) | null = null;
 
   /** Ends a detected trip whose fixes have stopped, wherever the platform lets timers run. */
@@ -82,13 +83,15 @@ export function createRecordingEngine(storage: Storage, { clock }: Ports, parts:
     for (const trip of startedTrips) {
       // A headless task cannot wait for a new position, so it passes a recorded one.
       const position = trip.source === 'auto' ? recorder.getPosition() : undefined;
-      await runEffect(() => pricing.refreshStartPrice(trip, position));
+      lastPriceRefresh = runEffect(() => pricing.refreshStartPrice(trip, position));
+      await lastPriceRefresh;
     }
   }
 
   async function announceTrips({ completedTrips }: TripChanges): Promise<void> {
     for (const { id } of completedTrips) {
-      // The price can have changed since the completion.
+      // Late batches can complete a trip while an overlapping handler still refreshes its price.
+      await lastPriceRefresh;
       const trip = storage.trips.getTrip(id);
       await runEffect(() => trip && notifier.notifyTripRecorded(trip));
     }
