@@ -39,15 +39,7 @@ export function TripForm({ trip, onSave, onSaved }: TripFormProps) {
   const consumptionRef = useRef<TextFieldHandle>(null);
   const priceRef = useRef<TextFieldHandle>(null);
 
-  const saveTrip = useSingleSubmit((input: TripInput) =>
-    runAction(() => {
-      const tripId = onSave(input);
-      nativeUi.playHaptic('success');
-      allowLeaving();
-      onSaved(tripId);
-    }),
-  );
-  const form = useTripForm(trip, saveTrip);
+  const form = useTripForm(trip);
   const { values, dirty, setFieldValue, setValues, submitForm } = form.formik;
   const allowLeaving = useUnsavedChangesGuard(dirty);
   const riderPicker = useRiderPicker(values, (selection) => setValues({ ...values, ...selection }));
@@ -58,15 +50,22 @@ export function TripForm({ trip, onSave, onSaved }: TripFormProps) {
     void setValues({ ...values, fuelType, price: values.price || null });
   }
 
-  function submit() {
-    const { errors } = form;
-    const invalidField =
-      (errors.distance && distanceRef) ??
-      (errors.consumption && consumptionRef) ??
-      (errors.price && priceRef);
-    invalidField?.current?.focus();
-    void submitForm();
-  }
+  const saveTrip = useSingleSubmit(async () => {
+    const { input, errors } = form;
+    if (input === null) {
+      const invalidFieldRef =
+        (errors.distance && distanceRef) ?? (errors.consumption && consumptionRef) ?? priceRef;
+      invalidFieldRef.current?.focus();
+      await submitForm();
+      return false;
+    }
+    return runAction(() => {
+      const tripId = onSave(input);
+      nativeUi.playHaptic('success');
+      allowLeaving();
+      onSaved(tripId);
+    });
+  });
 
   return (
     <FormScreen
@@ -79,7 +78,7 @@ export function TripForm({ trip, onSave, onSaved }: TripFormProps) {
             </Text>
           )}
           <CostPreview input={form.input} />
-          <Button label={t('trip.form.save')} onPress={submit} />
+          <Button label={t('trip.form.save')} onPress={saveTrip} />
         </>
       }
     >

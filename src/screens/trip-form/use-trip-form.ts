@@ -1,7 +1,7 @@
 import { useFormik } from 'formik';
 import { useState } from 'react';
 
-import type { Trip, TripInput } from '../../domain/trip';
+import type { Trip } from '../../domain/trip';
 import {
   createTripFormValues,
   getTripFormPrefill,
@@ -16,19 +16,13 @@ import { useStoreValue } from '../../hooks/use-store-value';
 export type TripFormState = ReturnType<typeof useTripForm>;
 
 /** The form's values, and what follows from them. `trip` is null when the form adds a trip. */
-export function useTripForm(trip: Trip | null, onSubmit: (input: TripInput) => Promise<void>) {
+export function useTripForm(trip: Trip | null) {
   const { clock, prices } = useServices();
   const vehicle = useStoreValue('vehicle');
   const [initialValues] = useState(() => createTripFormValues(trip, vehicle, clock.getTimeMs()));
 
-  const formik = useFormik<TripFormValues>({
-    initialValues,
-    onSubmit: async () => {
-      if (input !== null) {
-        await onSubmit(input);
-      }
-    },
-  });
+  // `submitForm` reveals the errors. The caller saves `input`, which includes the prefilled numbers.
+  const formik = useFormik<TripFormValues>({ initialValues, onSubmit: async () => undefined });
   const { values } = formik;
   const currentPrice = useQuery(prices.getCurrentPrice, values.fuelType);
   const prefill = getTripFormPrefill({ trip, vehicle, fuelType: values.fuelType, currentPrice });
