@@ -27,7 +27,7 @@ export interface PriceStatus extends Omit<FuelPriceState, 'isManualPriceNewer'> 
 export type PriceService = ReturnType<typeof createPriceService>;
 
 export function createPriceService({ records, store, commit }: Storage, ports: Ports) {
-  const { clock, config, position } = ports;
+  const { clock, config, permissions, position } = ports;
   let pendingRefresh: Promise<RefreshOutcome> | null = null;
 
   function getApiKey(): string | null {
@@ -114,6 +114,19 @@ export function createPriceService({ records, store, commit }: Storage, ports: P
         hasLiveSnapshot(state, clock.getTimeMs()) &&
         state.snapshot?.radiusKm === records.get('settings').radiusKm;
       return isCurrent ? 'notNeeded' : refreshPrices();
+    },
+
+    /** Asks for "while using" and refreshes, or opens the settings where no prompt can help. */
+    async requestLocationAccess(): Promise<void> {
+      const { location, areLocationServicesEnabled } = await permissions.getState();
+      if (!areLocationServicesEnabled) {
+        return permissions.openLocationSettings();
+      }
+      if (location === 'denied') {
+        return permissions.openAppSettings();
+      }
+      await permissions.requestWhileUsingLocation();
+      await refreshPrices();
     },
 
     /** The price applies until the next snapshot of this fuel type arrives. */
