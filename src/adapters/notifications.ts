@@ -1,4 +1,16 @@
-import * as ExpoNotifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  dismissNotificationAsync,
+  getLastNotificationResponse,
+  type NotificationResponse,
+  type NotificationTriggerInput,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 import * as v from 'valibot';
 
@@ -18,16 +30,16 @@ const targetSchema: v.GenericSchema<NotificationTarget> = v.union([
 
 async function submitNotification(
   { id, title, body, channelName, target }: LocalNotification,
-  trigger: ExpoNotifications.NotificationTriggerInput,
+  trigger: NotificationTriggerInput,
 ): Promise<void> {
   if (Platform.OS === 'android') {
     // Creates the channel, or renames it after a change of language.
-    await ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {
+    await setNotificationChannelAsync(CHANNEL_ID, {
       name: channelName,
-      importance: ExpoNotifications.AndroidImportance.DEFAULT,
+      importance: AndroidImportance.DEFAULT,
     });
   }
-  await ExpoNotifications.scheduleNotificationAsync({
+  await scheduleNotificationAsync({
     identifier: id,
     content: { title, body, data: target },
     trigger,
@@ -35,20 +47,20 @@ async function submitNotification(
 }
 
 function subscribeToOpen(listener: (target: NotificationTarget) => void): () => void {
-  function handleResponse(response: ExpoNotifications.NotificationResponse): void {
+  function handleResponse(response: NotificationResponse): void {
     // The module keeps the last response, which the next subscriber would open a second time.
-    ExpoNotifications.clearLastNotificationResponse();
+    clearLastNotificationResponse();
     const target = v.safeParse(targetSchema, response.notification.request.content.data);
     if (target.success) {
       listener(target.output);
     }
   }
 
-  const launchResponse = ExpoNotifications.getLastNotificationResponse();
+  const launchResponse = getLastNotificationResponse();
   if (launchResponse) {
     handleResponse(launchResponse);
   }
-  const subscription = ExpoNotifications.addNotificationResponseReceivedListener(handleResponse);
+  const subscription = addNotificationResponseReceivedListener(handleResponse);
   return () => subscription.remove();
 }
 
@@ -57,13 +69,13 @@ export function createNotifications(): Notifications {
     show: (notification) => submitNotification(notification, { channelId: CHANNEL_ID }),
     schedule: (notification, timeMs) =>
       submitNotification(notification, {
-        type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
+        type: SchedulableTriggerInputTypes.DATE,
         date: timeMs,
         channelId: CHANNEL_ID,
       }),
     async cancel(id) {
-      await ExpoNotifications.cancelScheduledNotificationAsync(id);
-      await ExpoNotifications.dismissNotificationAsync(id);
+      await cancelScheduledNotificationAsync(id);
+      await dismissNotificationAsync(id);
     },
     subscribeToOpen,
   };
