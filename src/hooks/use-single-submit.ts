@@ -1,0 +1,34 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef } from 'react';
+
+/**
+ * Wraps a `submit` that leaves the screen when it succeeds. Further calls are ignored while it runs
+ * and, once it has returned true, until the screen is focused again: a button still receives taps
+ * during the closing transition.
+ */
+export function useSingleSubmit<Arguments extends unknown[]>(
+  submit: (...submitArguments: Arguments) => boolean | Promise<boolean>,
+): (...submitArguments: Arguments) => Promise<void> {
+  const isLockedRef = useRef(false);
+
+  useFocusEffect(
+    useCallback(() => {
+      isLockedRef.current = false;
+    }, []),
+  );
+
+  return async (...submitArguments) => {
+    if (isLockedRef.current) {
+      return;
+    }
+    isLockedRef.current = true;
+    let hasSucceeded = false;
+    try {
+      hasSucceeded = await submit(...submitArguments);
+    } finally {
+      if (!hasSucceeded) {
+        isLockedRef.current = false;
+      }
+    }
+  };
+}

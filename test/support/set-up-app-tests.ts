@@ -1,0 +1,28 @@
+import { format } from 'node:util';
+
+// Installs the Gesture Handler, Worklets and Reanimated mocks before any app module loads.
+import 'expo-router/testing-library';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// React swallows an error thrown inside console.error, so the calls are checked after the test.
+let consoleErrors: string[] = [];
+
+beforeEach(() => {
+  consoleErrors = [];
+  jest.spyOn(console, 'error').mockImplementation((...values) => {
+    consoleErrors.push(format(...values));
+  });
+});
+
+afterEach(() => {
+  if (consoleErrors.length > 0) {
+    throw new Error(`console.error was called:\n${consoleErrors.join('\n\n')}`);
+  }
+});
