@@ -1,0 +1,28 @@
+import type { ComponentType } from 'react';
+import type { EdgeInsets } from 'react-native-safe-area-context';
+
+import type { Language } from '../src/i18n/language';
+import type { Ports } from '../src/services/ports/ports';
+import type { Database } from '../src/storage/database';
+import type { ScenarioName } from './scenarios/scenarios';
+
+export interface DevOptions {
+  /** Applied in order to an empty database. With none, the stored data is kept. */
+  scenarios: ScenarioName[];
+  language: Language;
+  /** The time at which the app's clock starts. Defaults to the present. */
+  startTimeMs?: number;
+  insets?: EdgeInsets;
+  isPanelHidden?: boolean;
+}
+
+/** What differs between the dev entry on a phone and in a browser. */
+export interface DevPlatform {
+  initialOptions: DevOptions;
+  openDatabase(options: { isEmpty: boolean }): Database;
+  ports: Pick<Ports, 'nativeUi' | 'filePicker' | 'shareSheet'>;
+  /** Renders the modals that `ports` open. */
+  ModalHost: ComponentType;
+  /** Restarts by loading the page again. Without it, the app is remounted. */
+  reload?: (options: DevOptions) => void;
+}
