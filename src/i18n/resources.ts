@@ -1,6 +1,7 @@
 import { activeTrip as activeTripDe } from './de/active-trip';
 import { backup as backupDe } from './de/backup';
 import { common as commonDe } from './de/common';
+import { detection as detectionDe } from './de/detection';
 import { home as homeDe } from './de/home';
 import { manualPrice as manualPriceDe } from './de/manual-price';
 import { notifications as notificationsDe } from './de/notifications';
@@ -13,6 +14,7 @@ import { validation as validationDe } from './de/validation';
 import { activeTrip } from './en/active-trip';
 import { backup } from './en/backup';
 import { common } from './en/common';
+import { detection } from './en/detection';
 import { home } from './en/home';
 import { manualPrice } from './en/manual-price';
 import { notifications } from './en/notifications';
@@ -27,6 +29,7 @@ export const english = {
   activeTrip,
   backup,
   common,
+  detection,
   home,
   manualPrice,
   notifications,
@@ -42,6 +45,7 @@ export const german: typeof english = {
   activeTrip: activeTripDe,
   backup: backupDe,
   common: commonDe,
+  detection: detectionDe,
   home: homeDe,
   manualPrice: manualPriceDe,
   notifications: notificationsDe,

@@ -1,0 +1,21 @@
+import type { detection as english } from '../en/detection';
+
+export const detection: typeof english = {
+  needsAttention: 'Es können Fahrten fehlen',
+  staysOff: 'Die Erkennung bleibt vorerst aus',
+  problem: {
+    locationServicesOff:
+      'Die Ortung ist ausgeschaltet. Schalte sie ein, damit Fahrten erkannt werden.',
+    permissionNeeded: 'Fuel Split braucht deinen Standort, um Fahrten zu erkennen.',
+    permissionDenied:
+      'Fuel Split darf deinen Standort nicht nutzen. Stell den Zugriff auf „{{alwaysOption}}“.',
+    approximateLocation:
+      'Der ungefähre Standort reicht zum Messen nicht. Schalte den genauen Standort ein.',
+    alwaysDenied:
+      'Damit Fahrten auch bei geschlossener App erkannt werden, muss der Standortzugriff auf „{{alwaysOption}}“ stehen.',
+    backgroundThrottled: 'Dein Handy hat die Erkennung im Hintergrund beendet.',
+    trackingFailed: 'Die Erkennung ließ sich nicht starten.',
+    storageFailed: 'Fahrten lassen sich nicht speichern. Gib Speicherplatz auf deinem Handy frei.',
+  },
+  alwaysOption: { ios: 'Immer', android: 'Immer zulassen' },
+};
