@@ -12,6 +12,11 @@ function createServerScenario(label: string, behavior: PriceServerBehavior): Sce
 }
 
 export const PRICE_SCENARIOS = {
+  superPlus: {
+    label: 'Super Plus',
+    prepare: ({ services }) =>
+      services.settings.saveVehicle({ ...services.store.get('vehicle'), fuelType: 'superplus' }),
+  },
   livePrice: { label: 'Current price', prepare: ({ services }) => services.prices.refreshPrices() },
   cachedPrice: {
     label: 'Price from 16 hours ago',
@@ -21,6 +26,11 @@ export const PRICE_SCENARIOS = {
       await services.prices.refreshPrices();
       clock.setTime(nowMs);
     },
+  },
+  manualPrice: {
+    label: 'Manual price',
+    prepare: ({ services }) =>
+      services.prices.setManualPrice(services.store.get('vehicle').fuelType, 1.989),
   },
   offline: createServerScenario('Offline', 'offline'),
   unresponsive: createServerScenario('Timeout', 'unresponsive'),

@@ -2,12 +2,16 @@ import { DATA_SCENARIOS } from './data-scenarios';
 import { FAILURE_SCENARIOS } from './failure-scenarios';
 import { PERMISSION_SCENARIOS } from './permission-scenarios';
 import { PRICE_SCENARIOS } from './price-scenarios';
+import { RECORDING_SCENARIOS } from './recording-scenarios';
 import type { Scenario } from './scenario';
+import { TRIP_SCENARIOS } from './trip-scenarios';
 
 /** The dev panel lists the groups, and applies the chosen scenarios, in this order. */
 export const SCENARIO_GROUPS = {
   Data: DATA_SCENARIOS,
+  Trips: TRIP_SCENARIOS,
   Prices: PRICE_SCENARIOS,
+  Recording: RECORDING_SCENARIOS,
   Location: PERMISSION_SCENARIOS,
   Failures: FAILURE_SCENARIOS,
 };

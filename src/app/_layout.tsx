@@ -1,8 +1,10 @@
 import { Stack, ThemeProvider } from 'expo-router';
 
 import { ToastHost } from '../components/toast';
+import { useNotificationNavigation } from '../hooks/use-notification-navigation';
 import { useStoreValue } from '../hooks/use-store-value';
 import {
+  FULL_SCREEN,
   MODAL,
   NO_HEADER,
   useNavigationTheme,
@@ -17,12 +19,16 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout() {
   const { onboardingDone } = useStoreValue('settings');
+  useNotificationNavigation();
 
   return (
     <ThemeProvider value={useNavigationTheme()}>
       <Stack screenOptions={useStackOptions()}>
         <Stack.Protected guard={onboardingDone}>
           <Stack.Screen name="(tabs)" options={NO_HEADER} />
+          <Stack.Screen name="price" options={MODAL} />
+          <Stack.Screen name="active-trip" options={FULL_SCREEN} />
+          <Stack.Screen name="trip-distance" options={MODAL} />
           <Stack.Screen name="trip/new" options={MODAL} />
           <Stack.Screen name="trip/[id]/index" />
           <Stack.Screen name="trip/[id]/edit" options={MODAL} />
@@ -30,6 +36,7 @@ export default function RootLayout() {
         <Stack.Protected guard={!onboardingDone}>
           <Stack.Screen name="onboarding" options={NO_HEADER} />
         </Stack.Protected>
+        <Stack.Screen name="backup" />
         <Stack.Screen name="+not-found" options={NO_HEADER} />
       </Stack>
       <ToastHost bottomClearance={useTabBarHeight()} />

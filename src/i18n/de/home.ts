@@ -8,6 +8,7 @@ export const home: typeof english = {
   noTrips: {
     title: 'Noch keine Fahrten',
     message: 'Starte eine Fahrt und sieh, was sie pro Person kostet.',
+    whileRecording: 'Deine erste Fahrt erscheint hier, sobald sie endet.',
   },
   activeTrip: {
     live: 'Fahrt läuft',
@@ -21,7 +22,6 @@ export const home: typeof english = {
     off: 'Erkennung aus',
     paused: 'Pause bis {{date}}',
     needsAttention: 'Bitte prüfen',
-    hint: 'Öffnet die Einstellungen der Fahrterkennung',
   },
   price: {
     perLitre: 'pro Liter',

@@ -3,7 +3,11 @@ export const home = {
   addTrip: 'Add trip manually',
   recentTrips: 'Recent trips',
   seeAll: 'See all',
-  noTrips: { title: 'No trips yet', message: 'Start a trip and see what it costs per person.' },
+  noTrips: {
+    title: 'No trips yet',
+    message: 'Start a trip and see what it costs per person.',
+    whileRecording: 'Your first trip appears here once it ends.',
+  },
   activeTrip: {
     live: 'Trip running',
     auto: 'Drive detected',
@@ -16,7 +20,6 @@ export const home = {
     off: 'Detection off',
     paused: 'Paused until {{date}}',
     needsAttention: 'Needs attention',
-    hint: 'Opens the trip detection settings',
   },
   price: {
     perLitre: 'per litre',

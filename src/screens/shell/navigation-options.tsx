@@ -67,3 +67,10 @@ export const MODAL: NativeStackNavigationOptions = {
 };
 
 export const NO_HEADER: NativeStackNavigationOptions = { headerShown: false };
+
+/** Slides up like a modal but stays a card, so that another card can replace it. */
+export const FULL_SCREEN: NativeStackNavigationOptions = {
+  headerShown: false,
+  animation: 'slide_from_bottom',
+  gestureDirection: 'vertical',
+};

@@ -1,0 +1,1 @@
+export { ActiveTripScreen as default } from '../screens/active-trip/active-trip-screen';

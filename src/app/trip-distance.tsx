@@ -1,0 +1,1 @@
+export { DistanceScreen as default } from '../screens/active-trip/distance-screen';

@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import type { NotificationTarget } from '../services/ports/notifications';
+import { useServices } from './use-services';
+
+function openTarget(target: NotificationTarget): void {
+  switch (target.screen) {
+    case 'trip':
+      return router.navigate(`/trip/${target.tripId}`);
+    case 'activeTrip':
+      return router.navigate('/active-trip');
+    case 'home':
+      return router.dismissTo('/');
+  }
+}
+
+/** Opens the screen of a tapped notification, also of the one that launched the app. */
+export function useNotificationNavigation(): void {
+  const { recording } = useServices();
+  useEffect(() => recording.subscribeToNotificationOpen(openTarget), [recording]);
+}

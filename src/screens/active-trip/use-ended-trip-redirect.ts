@@ -1,0 +1,32 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '../../components/toast';
+import type { Trip } from '../../domain/trip';
+import { useServices } from '../../hooks/use-services';
+
+/**
+ * Leaves the screen once `hasEnded`, whether by Stop or by the detector: for Trip detail if the
+ * trip was kept, otherwise for the previous screen. `openedTrip` is null if none was running.
+ */
+export function useEndedTripRedirect(openedTrip: Trip | null, hasEnded: boolean): void {
+  const { t } = useTranslation();
+  const { trips } = useServices();
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!hasEnded) {
+        return;
+      }
+      if (openedTrip && trips.getTrip(openedTrip.id)) {
+        router.replace(`/trip/${openedTrip.id}`);
+        return;
+      }
+      if (openedTrip) {
+        showToast(t(`activeTrip.discarded.${openedTrip.source === 'auto' ? 'auto' : 'live'}`));
+      }
+      router.back();
+    }, [hasEnded, openedTrip, trips, t]),
+  );
+}
