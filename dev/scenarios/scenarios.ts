@@ -3,6 +3,7 @@ import { FAILURE_SCENARIOS } from './failure-scenarios';
 import { PERMISSION_SCENARIOS } from './permission-scenarios';
 import { PRICE_SCENARIOS } from './price-scenarios';
 import { RECORDING_SCENARIOS } from './recording-scenarios';
+import { RIDER_SCENARIOS } from './rider-scenarios';
 import type { Scenario } from './scenario';
 import { TRIP_SCENARIOS } from './trip-scenarios';
 
@@ -10,6 +11,7 @@ import { TRIP_SCENARIOS } from './trip-scenarios';
 export const SCENARIO_GROUPS = {
   Data: DATA_SCENARIOS,
   Trips: TRIP_SCENARIOS,
+  Riders: RIDER_SCENARIOS,
   Prices: PRICE_SCENARIOS,
   Recording: RECORDING_SCENARIOS,
   Location: PERMISSION_SCENARIOS,

@@ -32,6 +32,12 @@ export default function RootLayout() {
           <Stack.Screen name="trip/new" options={MODAL} />
           <Stack.Screen name="trip/[id]/index" />
           <Stack.Screen name="trip/[id]/edit" options={MODAL} />
+          <Stack.Screen name="rider/new" options={MODAL} />
+          <Stack.Screen name="rider/[id]/index" />
+          <Stack.Screen name="rider/[id]/edit" options={MODAL} />
+          <Stack.Screen name="rider/[id]/payment" options={MODAL} />
+          <Stack.Screen name="rider/[id]/settle-up" options={MODAL} />
+          <Stack.Screen name="payout-details" options={MODAL} />
         </Stack.Protected>
         <Stack.Protected guard={!onboardingDone}>
           <Stack.Screen name="onboarding" options={NO_HEADER} />

@@ -21,6 +21,8 @@ export interface Statement {
   trips: StatementTrip[];
   /** The sum of the printed, rounded shares. */
   tripsCents: number;
+  /** The trips without a price up to the end of the month, which no amount includes. */
+  unpricedTripCount: number;
   /** What the rounded shares lack, or have in excess, against their exact sum. */
   roundingCents: number;
   payments: Payment[];
@@ -32,7 +34,7 @@ export interface Statement {
 interface StatementInput {
   monthStartMs: number;
   openingTotals: RiderTotals;
-  closingTotals: RiderTotals;
+  closingTotals: RiderTotals & { unpricedTripCount: number };
   shares: TripShare[];
   payments: Payment[];
 }
@@ -52,6 +54,7 @@ export function buildStatement(input: StatementInput): Statement {
     carriedOverCents: calculateBalanceCents(openingTotals),
     trips,
     tripsCents,
+    unpricedTripCount: closingTotals.unpricedTripCount,
     roundingCents: exactTripsCents - tripsCents,
     payments,
     paidCents: payments.reduce((sum, payment) => sum + payment.amountCents, 0),

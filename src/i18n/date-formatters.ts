@@ -1,4 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { de } from 'date-fns/locale/de';
@@ -53,6 +54,12 @@ export function createDateFormatters(language: Language, t: TFunction) {
   return {
     formatDate,
     formatDay,
+
+    /** "9 Jan" within the last twelve months, and otherwise "9 Jan 2026". */
+    formatShortDate(timeMs: number, nowMs: number): string {
+      const monthCount = differenceInCalendarMonths(nowMs, timeMs);
+      return formatDate(timeMs, monthCount >= 0 && monthCount < 12 ? 'dayMonth' : 'date');
+    },
 
     /** "Today, 07:42" */
     formatDayAndTime(timeMs: number, nowMs: number): string {

@@ -8,6 +8,9 @@ import { notifications as notificationsDe } from './de/notifications';
 import { history as historyDe } from './de/history';
 import { review as reviewDe } from './de/review';
 import { rules as rulesDe } from './de/rules';
+import { payoutDetails as payoutDetailsDe } from './de/payout-details';
+import { rider as riderDe } from './de/rider';
+import { riders as ridersDe } from './de/riders';
 import { shell as shellDe } from './de/shell';
 import { trip as tripDe } from './de/trip';
 import { validation as validationDe } from './de/validation';
@@ -21,6 +24,9 @@ import { notifications } from './en/notifications';
 import { history } from './en/history';
 import { review } from './en/review';
 import { rules } from './en/rules';
+import { payoutDetails } from './en/payout-details';
+import { rider } from './en/rider';
+import { riders } from './en/riders';
 import { shell } from './en/shell';
 import { trip } from './en/trip';
 import { validation } from './en/validation';
@@ -36,6 +42,9 @@ export const english = {
   history,
   review,
   rules,
+  payoutDetails,
+  rider,
+  riders,
   shell,
   trip,
   validation,
@@ -52,6 +61,9 @@ export const german: typeof english = {
   history: historyDe,
   review: reviewDe,
   rules: rulesDe,
+  payoutDetails: payoutDetailsDe,
+  rider: riderDe,
+  riders: ridersDe,
   shell: shellDe,
   trip: tripDe,
   validation: validationDe,

@@ -1,0 +1,1 @@
+export { PayoutDetailsScreen as default } from '../screens/payout-details/payout-details-screen';

@@ -1,0 +1,1 @@
+export { EditRiderScreen as default } from '../../../screens/rider/edit-rider-screen';

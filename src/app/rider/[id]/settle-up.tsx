@@ -1,0 +1,1 @@
+export { SettleUpScreen as default } from '../../../screens/rider/settle-up-screen';

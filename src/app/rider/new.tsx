@@ -1,0 +1,1 @@
+export { NewRiderScreen as default } from '../../screens/rider/new-rider-screen';

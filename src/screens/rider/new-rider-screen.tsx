@@ -1,0 +1,5 @@
+import { RiderNameForm } from './rider-name-form';
+
+export function NewRiderScreen() {
+  return <RiderNameForm rider={null} />;
+}

@@ -1,0 +1,153 @@
+import { router } from 'expo-router';
+import { useFormik } from 'formik';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/button';
+import { Card } from '../../components/card';
+import { Divider } from '../../components/divider';
+import { FormScreen } from '../../components/form-screen';
+import { KeyValueRow } from '../../components/key-value-row';
+import { PickerField } from '../../components/picker-field';
+import { TextField } from '../../components/text-field';
+import { showToast } from '../../components/toast';
+import { parseNumberInput } from '../../domain/number-input';
+import { roundToCents } from '../../domain/rounding';
+import { useFormat } from '../../hooks/use-format';
+import { useRunAction } from '../../hooks/use-run-action';
+import { useServices } from '../../hooks/use-services';
+import { useSingleSubmit } from '../../hooks/use-single-submit';
+import { useUnsavedChangesGuard } from '../../hooks/use-unsaved-changes-guard';
+import { getRiderPath } from './rider-path';
+import { RiderRoute, type RiderContentProps } from './rider-route';
+
+const UNDO_DURATION_MS = 6000;
+
+interface PaymentValues {
+  amount: string;
+  paidAtMs: number;
+}
+
+/** 0 for invalid text. */
+function parseAmountCents(text: string): number {
+  return roundToCents(parseNumberInput('payment', text).value ?? 0);
+}
+
+function BalancePreview({
+  balanceCents,
+  amountCents,
+}: {
+  balanceCents: number;
+  amountCents: number;
+}) {
+  const { t } = useTranslation();
+  const { formatCents } = useFormat();
+  const remainingCents = balanceCents - amountCents;
+  return (
+    <Card>
+      <KeyValueRow
+        label={t(balanceCents < 0 ? 'rider.statement.credit' : 'rider.statement.open')}
+        value={formatCents(balanceCents)}
+      />
+      <KeyValueRow label={t('rider.payment.thisPayment')} value={formatCents(-amountCents)} />
+      <Divider isDashed />
+      <KeyValueRow
+        label={t(
+          remainingCents < 0 ? 'rider.payment.creditAfterwards' : 'rider.payment.openAfterwards',
+        )}
+        value={formatCents(remainingCents)}
+        isStrong
+      />
+    </Card>
+  );
+}
+
+function PaymentContent({ balance }: RiderContentProps) {
+  const { t } = useTranslation();
+  const { formatCents, formatDay, formatDecimal } = useFormat();
+  const { clock, nativeUi, payments } = useServices();
+  const runAction = useRunAction();
+  const { rider } = balance;
+  // The saved payment must not change the preview while the screen closes.
+  const [balanceCents] = useState(balance.balanceCents);
+  const [initialValues] = useState<PaymentValues>(() => ({
+    amount: balanceCents > 0 ? formatDecimal(balanceCents / 100, 2) : '',
+    paidAtMs: clock.getTimeMs(),
+  }));
+
+  const submit = useSingleSubmit(({ amount, paidAtMs }: PaymentValues) =>
+    runAction(() => {
+      const amountCents = parseAmountCents(amount);
+      const id = payments.recordPayment({ riderId: rider.id, amountCents, paidAtMs });
+      nativeUi.playHaptic('success');
+      showToast(
+        t('rider.payment.recorded', { amount: formatCents(amountCents), name: rider.name }),
+        {
+          id,
+          durationMs: UNDO_DURATION_MS,
+          action: {
+            label: t('common.undo'),
+            onPress: () => runAction(() => payments.deletePayment(id)),
+          },
+        },
+      );
+      allowLeaving();
+      router.dismissTo(getRiderPath(rider.id));
+    }),
+  );
+  const form = useFormik({
+    initialValues,
+    validate({ amount }) {
+      const { error } = parseNumberInput('payment', amount);
+      return error === null ? {} : { amount: t(error) };
+    },
+    onSubmit: submit,
+  });
+  const allowLeaving = useUnsavedChangesGuard(form.dirty);
+
+  async function pickDate() {
+    const paidAtMs = await nativeUi.pickDateTime({
+      mode: 'date',
+      title: t('rider.payment.date'),
+      initialTimeMs: form.values.paidAtMs,
+      maximumTimeMs: clock.getTimeMs(),
+      confirmLabel: t('common.done'),
+      cancelLabel: t('common.cancel'),
+    });
+    if (paidAtMs !== null) {
+      await form.setFieldValue('paidAtMs', paidAtMs);
+    }
+  }
+
+  return (
+    <FormScreen
+      title={t('rider.payment.title', { name: rider.name })}
+      footer={<Button label={t('rider.payment.save')} onPress={form.submitForm} />}
+    >
+      <TextField
+        label={t('rider.payment.amount')}
+        unit="€"
+        isDecimal
+        selectTextOnFocus
+        autoFocus={balanceCents <= 0}
+        value={form.values.amount}
+        onChangeText={form.handleChange('amount')}
+        onBlur={() => form.setFieldTouched('amount', form.dirty)}
+        error={form.touched.amount ? form.errors.amount : undefined}
+      />
+      <PickerField
+        label={t('rider.payment.date')}
+        value={formatDay(form.values.paidAtMs, clock.getTimeMs())}
+        onPress={pickDate}
+      />
+      <BalancePreview
+        balanceCents={balanceCents}
+        amountCents={parseAmountCents(form.values.amount)}
+      />
+    </FormScreen>
+  );
+}
+
+export function PaymentScreen() {
+  return <RiderRoute content={PaymentContent} />;
+}

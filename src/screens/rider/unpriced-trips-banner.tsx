@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/banner';
+import type { DetailedBalance } from '../../domain/balance';
+
+export function UnpricedTripsBanner({ balance }: { balance: DetailedBalance }) {
+  const { t } = useTranslation();
+  const { unpricedTripId, unpricedTripCount: count } = balance;
+
+  if (unpricedTripId === null) {
+    return null;
+  }
+  return (
+    <Banner
+      icon={TriangleAlert}
+      message={t('rider.unpriced.message', { count })}
+      action={{
+        label: t('rider.unpriced.action', { count }),
+        onPress: () => router.push(`/trip/${encodeURIComponent(unpricedTripId)}/edit`),
+      }}
+    />
+  );
+}
