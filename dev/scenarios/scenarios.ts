@@ -1,5 +1,6 @@
 import { DATA_SCENARIOS } from './data-scenarios';
 import { FAILURE_SCENARIOS } from './failure-scenarios';
+import { HISTORY_SCENARIOS } from './history-scenarios';
 import { PERMISSION_SCENARIOS } from './permission-scenarios';
 import { PRICE_SCENARIOS } from './price-scenarios';
 import { RECORDING_SCENARIOS } from './recording-scenarios';
@@ -12,6 +13,7 @@ export const SCENARIO_GROUPS = {
   Data: DATA_SCENARIOS,
   Trips: TRIP_SCENARIOS,
   Riders: RIDER_SCENARIOS,
+  History: HISTORY_SCENARIOS,
   Prices: PRICE_SCENARIOS,
   Recording: RECORDING_SCENARIOS,
   Location: PERMISSION_SCENARIOS,

@@ -38,6 +38,10 @@ export default function RootLayout() {
           <Stack.Screen name="rider/[id]/payment" options={MODAL} />
           <Stack.Screen name="rider/[id]/settle-up" options={MODAL} />
           <Stack.Screen name="payout-details" options={MODAL} />
+          <Stack.Screen name="review" />
+          <Stack.Screen name="set-riders" options={MODAL} />
+          <Stack.Screen name="rules/index" />
+          <Stack.Screen name="rules/[id]" options={MODAL} />
         </Stack.Protected>
         <Stack.Protected guard={!onboardingDone}>
           <Stack.Screen name="onboarding" options={NO_HEADER} />

@@ -26,10 +26,13 @@ export interface RiderPickerProps {
   onAddRider: (name: string) => Promise<string | null>;
   /** 'large' is for use while driving: it has 60 pt buttons and no text entry. */
   size?: 'medium' | 'large';
+  /** False where only named riders count. */
+  hasStepper?: boolean;
 }
 
 /** A card with the rider count and a chip for each named rider. */
-export function RiderPicker({ riders, selection, onChange, onAddRider, size }: RiderPickerProps) {
+export function RiderPicker(props: RiderPickerProps) {
+  const { riders, selection, onChange, onAddRider, size, hasStepper = true } = props;
   const { t } = useTranslation();
   const [isEnteringName, setIsEnteringName] = useState(false);
   const [initialRiderIds] = useState(selection.riderIds);
@@ -55,15 +58,17 @@ export function RiderPicker({ riders, selection, onChange, onAddRider, size }: R
 
   return (
     <Card gap={spacing.md}>
-      <Stepper
-        label={t('trip.riders.label')}
-        caption={t('trip.riders.includingYou')}
-        value={riderCount}
-        minimum={getMinimumRiderCount(riderIds)}
-        maximum={RIDER_COUNT_RANGE.maximum}
-        size={size}
-        onChange={(count) => onChange({ riderCount: count, riderIds })}
-      />
+      {hasStepper && (
+        <Stepper
+          label={t('trip.riders.label')}
+          caption={t('trip.riders.includingYou')}
+          value={riderCount}
+          minimum={getMinimumRiderCount(riderIds)}
+          maximum={RIDER_COUNT_RANGE.maximum}
+          size={size}
+          onChange={(count) => onChange({ riderCount: count, riderIds })}
+        />
+      )}
       {(offeredRiders.length > 0 || canAddName) && (
         <ChipGroup>
           {offeredRiders.map(({ id, name }) => (

@@ -15,3 +15,8 @@ export interface MonthSummary {
 export function getMonthStartMs(timeMs: number, monthOffset = 0): number {
   return addMonths(startOfMonth(timeMs), monthOffset).getTime();
 }
+
+/** True when the month has trips and none has a price, so its cost is unknown rather than 0. */
+export function hasOnlyUnpricedTrips({ tripCount, unpricedTripCount }: MonthSummary): boolean {
+  return tripCount > 0 && unpricedTripCount === tripCount;
+}

@@ -12,7 +12,7 @@ import { useServices } from './use-services';
  */
 export function useBalanceNotice() {
   const { t } = useTranslation();
-  const { formatCents } = useFormat();
+  const { formatSignedCents } = useFormat();
   const riders = useQuery(useServices().riders.getRiders);
 
   return function getBalanceNotice(
@@ -23,10 +23,7 @@ export function useBalanceNotice() {
     const descriptions = riders.flatMap(({ id, name }) =>
       changes
         .filter((change) => change.riderId === id)
-        .map(({ amountCents }) => {
-          const sign = amountCents > 0 ? '+' : '−';
-          return `${name}\u00a0${sign}${formatCents(Math.abs(amountCents))}`;
-        }),
+        .map(({ amountCents }) => `${name}\u00a0${formatSignedCents(amountCents)}`),
     );
     return descriptions.length > 0
       ? t('trip.balanceNotice', { changes: descriptions.join(', ') })

@@ -35,6 +35,16 @@ export function createNumberFormatters(language: Language, t: TFunction) {
     formatDecimal,
     formatCents,
 
+    /** "20,000" or "20.000" */
+    formatCount(count: number): string {
+      return formatNumber(count, {});
+    },
+
+    /** "+€0.72" or "−0,72 €" */
+    formatSignedCents(amountCents: number): string {
+      return `${amountCents < 0 ? '−' : '+'}${formatCents(Math.abs(amountCents))}`;
+    },
+
     formatCurrency(amountEuros: number): string {
       return formatCents(roundToCents(amountEuros));
     },

@@ -8,6 +8,8 @@ export const review: typeof english = {
   setRiders: 'Mitfahrende',
   notMyCar: 'Nicht mein Auto',
   suggestion: 'Mit {{riders}}',
+  guests_one: '{{count}} Gast',
+  guests_other: '{{count}} Gästen',
   confirmAll: {
     action: 'Alle bestätigen',
     title: '{{count}} Fahrten bestätigen?',
@@ -28,14 +30,8 @@ export const review: typeof english = {
   },
   riders: {
     balanceChanges: 'So ändern sich die Salden',
-    noBalanceChanges: 'Kein Saldo ändert sich.',
     mixed: 'Diese Fahrten haben verschiedene Mitfahrende. Nach dem Speichern haben alle dieselben.',
     saved: 'Mitfahrende gespeichert',
-    ruleOffer: 'Gespeichert. Immer dieselben Leute?',
     createRule: 'Regel anlegen',
-    missing: {
-      title: 'Diese Fahrten gibt es nicht mehr',
-      message: 'Vielleicht wurden sie gelöscht oder verbunden.',
-    },
   },
 };

@@ -23,9 +23,8 @@ export const rules: typeof english = {
   editor: {
     newTitle: 'Neue Regel',
     editTitle: 'Regel bearbeiten',
-    weekdays: 'Tage',
-    trip: 'Abfahrt und Strecke',
-    startTime: 'Von',
+    trips: 'Bei welchen Fahrten?',
+    startTime: 'Abfahrt ab',
     endTime: 'Bis',
     nextDay: 'Am Folgetag',
     distance: 'Ungefähre Strecke',

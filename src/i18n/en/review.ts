@@ -6,6 +6,8 @@ export const review = {
   setRiders: 'Set riders',
   notMyCar: 'Not my car',
   suggestion: 'With {{riders}}',
+  guests_one: '{{count}} guest',
+  guests_other: '{{count}} guests',
   confirmAll: {
     action: 'Confirm all',
     title: 'Confirm {{count}} trips?',
@@ -25,14 +27,8 @@ export const review = {
   },
   riders: {
     balanceChanges: 'Balance changes',
-    noBalanceChanges: 'Nobody’s balance changes.',
     mixed: 'These trips have different riders. Saving gives them all the same ones.',
     saved: 'Riders saved',
-    ruleOffer: 'Riders saved. Same people every time?',
     createRule: 'Create rule',
-    missing: {
-      title: 'These trips no longer exist',
-      message: 'They may have been deleted or merged.',
-    },
   },
 };

@@ -18,9 +18,8 @@ export const rules = {
   editor: {
     newTitle: 'New rule',
     editTitle: 'Edit rule',
-    weekdays: 'Days',
-    trip: 'Departure and distance',
-    startTime: 'From',
+    trips: 'On which trips?',
+    startTime: 'Leaving from',
     endTime: 'Until',
     nextDay: 'On the next day',
     distance: 'Approximate distance',

@@ -1,0 +1,1 @@
+export { RuleEditorScreen as default } from '../../screens/rules/rule-editor-screen';

@@ -1,0 +1,1 @@
+export { SetRidersScreen as default } from '../screens/set-riders/set-riders-screen';

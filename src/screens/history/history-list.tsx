@@ -1,0 +1,84 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../components/theme';
+import type { Trip } from '../../domain/trip';
+import { useDeleteTrips } from '../../hooks/use-delete-trips';
+import { useNow } from '../../hooks/use-now';
+import { useSelectableTripRow } from '../../hooks/use-selectable-trip-row';
+import type { TripSelection } from '../../hooks/use-trip-selection';
+import { createHistoryItems, type HistoryItem } from './history-items';
+import { HistoryRow } from './history-row';
+import { MonthChart } from './month-chart';
+import { MonthHeader } from './month-header';
+
+interface HistoryListProps {
+  trips: Trip[];
+  selection: TripSelection;
+  onEndReached: () => void;
+}
+
+export function HistoryList({ trips, selection, onEndReached }: HistoryListProps) {
+  const nowMs = useNow();
+  const getRowProps = useSelectableTripRow(selection);
+  const deleteTrips = useDeleteTrips();
+  const items = useMemo(() => createHistoryItems(trips), [trips]);
+  const [openTripId, setOpenTripId] = useState<string | null>(null);
+  const listRef = useRef<FlashListRef<HistoryItem>>(null);
+  useScrollToTop(listRef);
+
+  if (selection.isActive && openTripId !== null) {
+    setOpenTripId(null);
+  }
+
+  function changeOpenRow(tripId: string, isOpen: boolean) {
+    // A row reports its closing after the next one has opened.
+    setOpenTripId((openId) => (isOpen ? tripId : openId === tripId ? null : openId));
+  }
+
+  function deleteTrip(trip: Trip) {
+    setOpenTripId(null);
+    void deleteTrips([trip]);
+  }
+
+  function renderItem({ item }: { item: HistoryItem }) {
+    if (item.type === 'month') {
+      return <MonthHeader monthStartMs={item.monthStartMs} nowMs={nowMs} />;
+    }
+    const { trip } = item;
+    return (
+      <HistoryRow
+        item={item}
+        rowProps={getRowProps(trip)}
+        isOpen={trip.id === openTripId}
+        onOpenChange={(isOpen) => changeOpenRow(trip.id, isOpen)}
+        onSelect={() => selection.toggleTrip(trip)}
+        onDelete={() => deleteTrip(trip)}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="history-list"
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      ListHeaderComponent={<MonthChart nowMs={nowMs} />}
+      contentContainerStyle={styles.content}
+      // At the top, a new or restored trip comes into view instead of staying above it.
+      maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.lg }}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      onScrollBeginDrag={() => setOpenTripId(null)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xxl },
+});

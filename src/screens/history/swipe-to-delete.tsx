@@ -1,0 +1,71 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { createThemedStyles, useTheme } from '../../components/theme';
+import { Touchable } from '../../components/touchable';
+
+const ACTION_WIDTH = 72;
+
+interface SwipeToDeleteProps {
+  /** The list decides which row is open, so a row that it recycles for another item closes. */
+  isOpen: boolean;
+  isEnabled: boolean;
+  onOpenChange: (isOpen: boolean) => void;
+  onDelete: () => void;
+  children: ReactNode;
+}
+
+export function SwipeToDelete(props: SwipeToDeleteProps) {
+  const { isOpen, isEnabled, onOpenChange, onDelete, children } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  useLayoutEffect(() => {
+    const swipeable = swipeableRef.current;
+    return isOpen ? () => swipeable?.close() : undefined;
+  }, [isOpen]);
+
+  function deleteItem() {
+    // Without an animation: the list reuses this row for the next item at once.
+    swipeableRef.current?.reset();
+    onDelete();
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      enabled={isEnabled}
+      overshootRight={false}
+      childrenContainerStyle={styles.content}
+      onSwipeableWillOpen={() => onOpenChange(true)}
+      onSwipeableWillClose={() => onOpenChange(false)}
+      renderRightActions={() => (
+        <Touchable
+          label={t('common.delete')}
+          aria-hidden={!isOpen}
+          tabIndex={isOpen ? 0 : -1}
+          onPress={deleteItem}
+          style={styles.action}
+        >
+          <Trash size={22} color={colors.onDanger} />
+        </Touchable>
+      )}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: { backgroundColor: colors.surface },
+  action: {
+    width: ACTION_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.danger,
+  },
+}));

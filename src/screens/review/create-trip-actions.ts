@@ -1,0 +1,27 @@
+import type { TFunction } from 'i18next';
+import Check from 'lucide-react-native/icons/check';
+import TrainFront from 'lucide-react-native/icons/train-front';
+import Users from 'lucide-react-native/icons/users';
+
+import type { BarAction } from '../../components/action-bar';
+import type { Trip } from '../../domain/trip';
+import { openSetRidersScreen } from '../../hooks/use-set-riders';
+import type { ReviewActions } from './use-review-actions';
+
+/** The actions for one card, or for the selected trips. */
+export function createTripActions(
+  trips: Trip[],
+  actions: ReviewActions,
+  t: TFunction,
+): BarAction[] {
+  return [
+    { label: t('review.confirm'), icon: Check, onPress: () => actions.confirmTrips(trips) },
+    { label: t('review.setRiders'), icon: Users, onPress: () => openSetRidersScreen(trips) },
+    {
+      label: t('review.notMyCar'),
+      icon: TrainFront,
+      isDestructive: true,
+      onPress: () => actions.deleteTrips(trips),
+    },
+  ];
+}

@@ -1,0 +1,127 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ActionBar } from '../../components/action-bar';
+import { Button } from '../../components/button';
+import { EmptyState } from '../../components/empty-state';
+import { Screen, useBottomPadding } from '../../components/screen';
+import { Text } from '../../components/text';
+import { TextButton } from '../../components/text-button';
+import { createThemedStyles, MIN_TARGET_SIZE, spacing } from '../../components/theme';
+import { useQuery } from '../../hooks/use-query';
+import { useSelectableTripRow } from '../../hooks/use-selectable-trip-row';
+import { useServices } from '../../hooks/use-services';
+import { useTripPages } from '../../hooks/use-trip-pages';
+import { useTripSelection } from '../../hooks/use-trip-selection';
+import { createTripActions } from './create-trip-actions';
+import { ReviewCard } from './review-card';
+import { useReviewActions } from './use-review-actions';
+
+function EmptyReview() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={CircleCheck}
+      title={t('review.empty.title')}
+      message={t('review.empty.message')}
+    >
+      <Button
+        label={t('rules.title')}
+        variant="secondary"
+        onPress={() => router.navigate('/rules')}
+      />
+    </EmptyState>
+  );
+}
+
+function ListHeader({ onConfirmAll }: { onConfirmAll?: () => void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const reviewCount = useQuery(useServices().review.getReviewCount);
+  return (
+    <View style={styles.listHeader}>
+      <Text variant="label" tone="secondary" style={styles.intro}>
+        {t('review.intro', { count: reviewCount })}
+      </Text>
+      {onConfirmAll && reviewCount > 1 && (
+        <TextButton label={t('review.confirmAll.action')} onPress={onConfirmAll} />
+      )}
+    </View>
+  );
+}
+
+export function ReviewScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
+  const { trips, loadNextPage } = useTripPages(useServices().review.getReviewPage);
+  const selection = useTripSelection(trips);
+  const { isActive: isSelecting, selectedTrips } = selection;
+  const getRowProps = useSelectableTripRow(selection);
+  const actions = useReviewActions();
+
+  if (trips.length === 0) {
+    return (
+      <Screen title={t('review.title')}>
+        <EmptyReview />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={
+        isSelecting
+          ? t('history.selection.count', { count: selectedTrips.length })
+          : t('review.title')
+      }
+      headerRight={
+        <TextButton
+          label={isSelecting ? t('common.cancel') : t('history.selection.select')}
+          onPress={isSelecting ? selection.end : selection.start}
+        />
+      }
+      isScrollable={false}
+    >
+      <FlashList
+        testID="review-list"
+        data={trips}
+        renderItem={({ item }) => (
+          <ReviewCard trip={item} rowProps={getRowProps(item)} actions={actions} />
+        )}
+        keyExtractor={(trip) => trip.id}
+        ListHeaderComponent={
+          <ListHeader onConfirmAll={isSelecting ? undefined : actions.confirmAllTrips} />
+        }
+        contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom }}
+        maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.lg }}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+      />
+      {isSelecting && (
+        <View style={[styles.selectionBar, { paddingBottom: insets.bottom }]}>
+          <ActionBar
+            actions={createTripActions(selectedTrips, actions, t)}
+            isDisabled={selectedTrips.length === 0}
+          />
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  listHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    minHeight: MIN_TARGET_SIZE,
+    marginBottom: spacing.sm,
+  },
+  intro: { flex: 1 },
+  selectionBar: { backgroundColor: colors.surface },
+}));
