@@ -23,6 +23,13 @@ const IS_IDENTICAL = `EXISTS (
  * own transaction then only copies rows inside SQLite, and no transaction spans an `await`.
  */
 export function createTripStaging(database: Database) {
+  function countTrips(condition = 'TRUE'): number {
+    const [row] = database.queryAll<{ tripCount: number }>(
+      `SELECT count(*) AS tripCount FROM staged_trips AS staged WHERE ${condition}`,
+    );
+    return row?.tripCount ?? 0;
+  }
+
   return {
     createTable(): void {
       database.execute(`
@@ -47,11 +54,9 @@ export function createTripStaging(database: Database) {
     },
 
     countChanges(): ChangeCounts {
-      const [counts] = database.queryAll<ChangeCounts>(`
-        SELECT count(*) FILTER (WHERE NOT ${IS_STORED}) AS newCount,
-          count(*) FILTER (WHERE ${IS_STORED} AND NOT ${IS_IDENTICAL}) AS conflictCount
-        FROM staged_trips AS staged`);
-      return { newCount: counts?.newCount ?? 0, conflictCount: counts?.conflictCount ?? 0 };
+      const newCount = countTrips(`NOT ${IS_STORED}`);
+      const identicalCount = countTrips(IS_IDENTICAL);
+      return { newCount, identicalCount, conflictCount: countTrips() - newCount - identicalCount };
     },
 
     /** Call it inside a transaction, after the riders are stored. Returns the written trip count. */
@@ -64,10 +69,7 @@ export function createTripStaging(database: Database) {
       database.run(`
         INSERT INTO trip_riders (trip_id, rider_id)
         SELECT staged.id, value FROM staged_trips AS staged, json_each(rider_ids)`);
-      const [row] = database.queryAll<{ tripCount: number }>(
-        'SELECT count(*) AS tripCount FROM staged_trips',
-      );
-      return row?.tripCount ?? 0;
+      return countTrips();
     },
   };
 }

@@ -1,8 +1,10 @@
 export type FileProblemKind =
+  | 'unreadable'
   | 'tooLarge'
   | 'empty'
   | 'notUtf8'
   | 'notJson'
+  | 'truncatedJson'
   | 'damagedJson'
   | 'notBackup'
   | 'newerVersion'

@@ -7,6 +7,7 @@ import { CONSUMPTION_PRESETS, FUEL_TYPES, PRESET_CONSUMPTION_L100 } from '../veh
 import { SCHEMA_VERSION, type BackupHeader } from './backup';
 import { formatTimestamp } from './timestamp';
 import {
+  createEnumSchema,
   createIntegerSchema,
   createNumberSchema,
   idSchema,
@@ -16,8 +17,8 @@ import {
 
 const vehicleSchema = v.pipe(
   v.object({
-    fuelType: v.picklist(FUEL_TYPES),
-    consumptionPreset: v.picklist(CONSUMPTION_PRESETS),
+    fuelType: createEnumSchema(FUEL_TYPES),
+    consumptionPreset: createEnumSchema(CONSUMPTION_PRESETS),
     consumptionL100: createNumberSchema(CONSUMPTION_L100_RANGE),
     updatedAt: timestampSchema,
   }),

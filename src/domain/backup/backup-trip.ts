@@ -5,7 +5,13 @@ import { findInvalidTripField, type ValidatedTripField } from '../trip-validatio
 import { FUEL_TYPES } from '../vehicle';
 import { BackupError, type EntryLocation, type ValueProblem } from './backup-error';
 import { formatTimestamp } from './timestamp';
-import { idSchema, parseValue, riderIdsSchema, timestampSchema } from './value-schemas';
+import {
+  createEnumSchema,
+  idSchema,
+  parseValue,
+  riderIdsSchema,
+  timestampSchema,
+} from './value-schemas';
 
 /** Checks types only: `findInvalidTripField` holds the ranges. The file's costs are not read. */
 const tripSchema = v.object({
@@ -14,12 +20,12 @@ const tripSchema = v.object({
   endedAt: timestampSchema,
   distanceKm: v.number(),
   riders: v.number(),
-  fuelType: v.picklist(FUEL_TYPES),
+  fuelType: createEnumSchema(FUEL_TYPES),
   consumptionL100: v.number(),
   pricePerLitre: v.nullish(v.number(), null),
-  priceSource: v.nullish(v.picklist(PRICE_SOURCES), null),
-  source: v.picklist(TRIP_SOURCES),
-  status: v.picklist(['recording', 'completed']),
+  priceSource: v.nullish(createEnumSchema(PRICE_SOURCES), null),
+  source: createEnumSchema(TRIP_SOURCES),
+  status: createEnumSchema(['recording', 'completed']),
   note: v.nullish(v.string(), null),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

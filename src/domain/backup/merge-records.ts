@@ -7,6 +7,7 @@ export type ConflictResolution = 'keep' | 'replace';
 export interface ChangeCounts {
   newCount: number;
   conflictCount: number;
+  identicalCount: number;
 }
 
 export type PayoutDetailsChange = 'none' | 'new' | 'conflict';
@@ -31,7 +32,11 @@ export function countChanges<Item extends { id: string }>(
   imported: Item[],
 ): ChangeCounts {
   const { added, conflicting } = compareRecords(stored, imported);
-  return { newCount: added.length, conflictCount: conflicting.length };
+  return {
+    newCount: added.length,
+    conflictCount: conflicting.length,
+    identicalCount: imported.length - added.length - conflicting.length,
+  };
 }
 
 export function getRecordsToWrite<Item extends { id: string }>(

@@ -40,7 +40,8 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(json);
   } catch {
-    throw new BackupError({ kind: /^{\s*"/.test(json) ? 'damagedJson' : 'notJson' });
+    const syntaxProblem = json.endsWith('}') ? 'damagedJson' : 'truncatedJson';
+    throw new BackupError({ kind: /^{\s*"/.test(json) ? syntaxProblem : 'notJson' });
   }
 }
 

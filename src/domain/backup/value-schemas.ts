@@ -24,6 +24,11 @@ export const timestampSchema = v.pipe(
   }),
 );
 
+/** Ignores case and surrounding spaces, so that a typed "E10" is accepted. */
+export function createEnumSchema<const Options extends readonly string[]>(options: Options) {
+  return v.pipe(v.string(), v.trim(), v.toLowerCase(), v.picklist(options));
+}
+
 export function createNumberSchema({ minimum, maximum }: Range) {
   return v.pipe(v.number(), v.minValue(minimum), v.maxValue(maximum));
 }

@@ -10,12 +10,11 @@ import {
 import type { Storage } from '../../storage/create-storage';
 import { readStoredRecords } from './stored-records';
 
-export type ImportedList = 'trips' | 'riders' | 'payments' | 'commuteRules';
+export const IMPORTED_LISTS = ['trips', 'riders', 'payments', 'commuteRules'] as const;
 
 export interface ImportPreview {
   header: BackupHeader;
-  tripCount: number;
-  changes: Record<ImportedList, ChangeCounts>;
+  changes: Record<(typeof IMPORTED_LISTS)[number], ChangeCounts>;
   payoutDetailsChange: PayoutDetailsChange;
   /** True before set-up is finished. Only then are the file's vehicle and settings taken. */
   isRestore: boolean;
@@ -26,7 +25,6 @@ export interface ImportPreview {
 export function createImportPreview(
   storage: Storage,
   header: BackupHeader,
-  tripCount: number,
   tripChanges: ChangeCounts,
 ): ImportPreview {
   const stored = readStoredRecords(storage);
@@ -43,7 +41,7 @@ export function createImportPreview(
     payoutDetailsChange === 'conflict' || counts.some(({ conflictCount }) => conflictCount > 0);
   const hasAdditions = payoutDetailsChange === 'new' || counts.some(({ newCount }) => newCount > 0);
   const hasChanges = isRestore || hasConflicts || hasAdditions;
-  return { header, tripCount, changes, payoutDetailsChange, isRestore, hasConflicts, hasChanges };
+  return { header, changes, payoutDetailsChange, isRestore, hasConflicts, hasChanges };
 }
 
 /** Writes everything except the trips. Call it inside `storage.commit`. */

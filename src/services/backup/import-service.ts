@@ -64,7 +64,7 @@ export function createImportService(storage: Storage, { filePicker }: Ports) {
     }
     assertRecordingTripIsNotStaged();
     preparedHeader = header;
-    return createImportPreview(storage, header, tripCount, staging.countChanges());
+    return createImportPreview(storage, header, staging.countChanges());
   }
 
   return {

@@ -49,7 +49,10 @@ export function describeProblem(problem: BackupProblem, t: TFunction): ProblemMe
     return { title: t('backup.problemTitle.invalid'), cause: describeValueProblem(problem, t) };
   }
   const { kind } = problem;
-  const titleKey = kind === 'newerVersion' || kind === 'tripIsRecording' ? kind : 'invalid';
+  const titleKey =
+    kind === 'unreadable' || kind === 'newerVersion' || kind === 'tripIsRecording'
+      ? kind
+      : 'invalid';
   return {
     title: t(`backup.problemTitle.${titleKey}`),
     cause: t(`backup.problem.${kind}`, { sizeMb: MAXIMUM_BACKUP_SIZE_MB }),
