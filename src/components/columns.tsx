@@ -5,16 +5,26 @@ import { spacing, useHasLargeText } from './theme';
 
 const MIN_COLUMN_WIDTH = 140;
 
+interface ColumnsProps {
+  children: ReactNode;
+  /** Lets the last column take the width that its content needs to stay on one line. */
+  isLastColumnFitted?: boolean;
+}
+
 /** Equal columns that stack on a narrow screen and with large text. */
-export function Columns({ children }: { children: ReactNode }) {
+export function Columns({ children, isLastColumnFitted }: ColumnsProps) {
   const hasLargeText = useHasLargeText();
   const columns = Children.toArray(children).filter(isValidElement);
   return (
     <View style={styles.row}>
-      {columns.map((column) => (
+      {columns.map((column, index) => (
         <View
           key={column.key}
-          style={[styles.column, { flexBasis: hasLargeText ? '100%' : MIN_COLUMN_WIDTH }]}
+          style={[
+            styles.column,
+            isLastColumnFitted && index === columns.length - 1 && styles.fitted,
+            hasLargeText && styles.stacked,
+          ]}
         >
           {column}
         </View>
@@ -25,5 +35,7 @@ export function Columns({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  column: { flexGrow: 1 },
+  column: { flexGrow: 1, flexBasis: MIN_COLUMN_WIDTH },
+  fitted: { flexBasis: 'auto', minWidth: MIN_COLUMN_WIDTH },
+  stacked: { flexBasis: '100%' },
 });

@@ -35,7 +35,7 @@ export const trip: typeof english = {
     noSuperPlusPrice:
       'Für Super Plus gibt es keinen Live-Preis. Gib ein, was du an der Zapfsäule bezahlt hast.',
     total: 'Gesamt',
-    each: 'pro Person',
+    each: 'p. P.',
     costPending: 'Mit Strecke und Preis siehst du die Kosten',
     save: 'Fahrt speichern',
   },

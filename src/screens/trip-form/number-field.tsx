@@ -37,7 +37,8 @@ export function NumberField({ form, field, ...fieldProps }: NumberFieldProps) {
       value={values[field] ?? prefilledText}
       error={error && isErrorVisible ? t(error) : undefined}
       isDecimal
-      selectTextOnFocus
+      placeholder={formatDecimal(0, minimumDecimalCount)}
+      selectTextOnFocus={values[field] === null}
       onChangeText={(text) => setFieldValue(field, text)}
       onBlur={() => setFieldTouched(field)}
     />

@@ -82,7 +82,7 @@ export function TripForm({ trip, onSave, onSaved }: TripFormProps) {
         </>
       }
     >
-      <Columns>
+      <Columns isLastColumnFitted>
         <NumberField ref={distanceRef} form={form} field="distance" unit="km" autoFocus={!trip} />
         <StartTimeField
           timeMs={values.startedAtMs}
