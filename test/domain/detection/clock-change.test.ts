@@ -1,6 +1,6 @@
 import { INITIAL_DETECTOR_STATE, startLiveTrip } from '../../../src/domain/detection/detector';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/durations';
-import { buildDrive, DRIVE_START_MS, splitIntoBatches } from '../../support/build-drive';
+import { buildDrive, DRIVE_START_MS, splitIntoBatches } from '../../../dev/build-drive';
 import {
   buildLeg,
   buildParkedState,

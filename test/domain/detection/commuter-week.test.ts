@@ -5,7 +5,7 @@ import {
 } from '../../../src/domain/detection/detector';
 import { calculateDistanceM } from '../../../src/domain/detection/geometry';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/durations';
-import { buildDrive, splitIntoBatches } from '../../support/build-drive';
+import { buildDrive, splitIntoBatches } from '../../../dev/build-drive';
 
 const BATCH_INTERVAL_MS = 10 * SECOND_MS;
 const TRIP_COUNT = 10;

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { INITIAL_DETECTOR_STATE } from '../../../src/domain/detection/detector';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/durations';
-import { buildDrive, splitIntoBatches } from '../../support/build-drive';
+import { buildDrive, splitIntoBatches } from '../../../dev/build-drive';
 import { buildLeg, getDistancesKm, PARKING, runBatches, runLegs } from './run-detector';
 
 // It turns back twice, so a dropped batch would shorten the distance.

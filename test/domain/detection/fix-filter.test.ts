@@ -1,6 +1,6 @@
 import { INITIAL_DETECTOR_STATE, startLiveTrip } from '../../../src/domain/detection/detector';
 import { MINUTE_MS } from '../../../src/domain/durations';
-import { buildDrive, DRIVE_START_MS, moveNorth } from '../../support/build-drive';
+import { buildDrive, DRIVE_START_MS, moveNorth } from '../../../dev/build-drive';
 import { buildLeg, getDistancesKm, PARKING, runDrive } from './run-detector';
 
 function changeFixes(drive, startIndex, count, getChange) {

@@ -5,7 +5,7 @@ import {
   stopTrip,
 } from '../../../src/domain/detection/detector';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/durations';
-import { buildDrive, DRIVE_ORIGIN, DRIVE_START_MS, moveNorth } from '../../support/build-drive';
+import { buildDrive, DRIVE_ORIGIN, DRIVE_START_MS, moveNorth } from '../../../dev/build-drive';
 import { buildLeg, PARKING, runBatches, runDrive, runLegs } from './run-detector';
 
 const startedState = startLiveTrip(INITIAL_DETECTOR_STATE, DRIVE_START_MS);

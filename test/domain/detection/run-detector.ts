@@ -5,7 +5,7 @@ import {
   type RecordedTrip,
 } from '../../../src/domain/detection/detector';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/durations';
-import { buildDrive, splitIntoBatches } from '../../support/build-drive';
+import { buildDrive, splitIntoBatches } from '../../../dev/build-drive';
 
 /** A standstill that outlasts the stop rule. */
 export const PARKING = { durationMs: 6 * MINUTE_MS };

@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '../../../src/domain/durations';
-import { DRIVE_START_MS } from '../../support/build-drive';
+import { DRIVE_START_MS } from '../../../dev/build-drive';
 import { buildLeg, getDistancesKm, PARKING, runLegs } from './run-detector';
 
 test('records a 10 km drive with its start, end and distance', () => {

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/durations';
-import { buildDrive, DRIVE_START_MS, moveNorth, splitIntoBatches } from '../../support/build-drive';
+import { buildDrive, DRIVE_START_MS, moveNorth, splitIntoBatches } from '../../../dev/build-drive';
 import { buildLeg, getDistancesKm, PARKING, runBatches, runDrive, runLegs } from './run-detector';
 
 function runLegsWithoutTicks(legs) {

@@ -1,6 +1,6 @@
 import { advanceDetector } from '../../../src/domain/detection/detector';
 import { MINUTE_MS, SECOND_MS } from '../../../src/domain/durations';
-import { buildDrive, DRIVE_ORIGIN, DRIVE_START_MS, moveNorth } from '../../support/build-drive';
+import { buildDrive, DRIVE_ORIGIN, DRIVE_START_MS, moveNorth } from '../../../dev/build-drive';
 import {
   buildLeg,
   buildParkedState,

@@ -1,7 +1,7 @@
 import { jest } from '@jest/globals';
 
 import { MINUTE_MS } from '../../../src/domain/durations';
-import { buildDrive, splitIntoBatches } from '../../support/build-drive';
+import { buildDrive, splitIntoBatches } from '../../../dev/build-drive';
 import { createDetectingPhone } from './create-test-phone';
 
 // The route doubles back, so a lost or misplaced batch changes the distance.

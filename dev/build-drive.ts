@@ -1,11 +1,11 @@
-import type { Coordinates } from '../../src/domain/coordinates';
+import type { Coordinates } from '../src/domain/coordinates';
 import type {
   DetectorInput,
   LocationFix,
   MotionActivity,
   MotionEvent,
-} from '../../src/domain/detection/events';
-import { HOUR_MS, SECOND_MS } from '../../src/domain/durations';
+} from '../src/domain/detection/events';
+import { HOUR_MS, SECOND_MS } from '../src/domain/durations';
 
 export const DRIVE_START_MS = Date.UTC(2027, 0, 11, 7);
 export const DRIVE_ORIGIN: Coordinates = { latitude: 50.1, longitude: 8.7 };
