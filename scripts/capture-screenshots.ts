@@ -3,10 +3,9 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
-import { chromium } from 'playwright-core';
 
+import { launchChromium } from './chromium';
 import { captureState, type CaptureJob } from './screenshots/capture-state';
-import { findChromiumPath } from './screenshots/chromium-path';
 import { startPreviewServer } from './screenshots/preview-server';
 import type { ScreenshotState } from './screenshots/screenshot-state';
 import { VARIANTS } from './screenshots/variants';
@@ -29,7 +28,7 @@ async function loadStates(namePrefixes: string[]): Promise<ScreenshotState[]> {
 
 /** Returns the number of jobs that had problems. */
 async function runJobs(jobs: CaptureJob[]): Promise<number> {
-  const browser = await chromium.launch({ executablePath: findChromiumPath() });
+  const browser = await launchChromium();
   const pendingJobs = jobs.values();
   let failureCount = 0;
 
