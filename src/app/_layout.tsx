@@ -42,6 +42,11 @@ export default function RootLayout() {
           <Stack.Screen name="set-riders" options={MODAL} />
           <Stack.Screen name="rules/index" />
           <Stack.Screen name="rules/[id]" options={MODAL} />
+          <Stack.Screen name="settings/vehicle" />
+          <Stack.Screen name="settings/api-key" />
+          <Stack.Screen name="settings/privacy" />
+          <Stack.Screen name="settings/licenses/index" />
+          <Stack.Screen name="settings/licenses/[packageIndex]" />
         </Stack.Protected>
         <Stack.Protected guard={!onboardingDone}>
           <Stack.Screen name="onboarding" options={NO_HEADER} />

@@ -22,6 +22,14 @@ export const FIX_ACTIONS = {
 
 export type RecordingProblem = keyof typeof FIX_ACTIONS;
 
+/** The permission problems that keep even a live trip from recording. */
+export type LocationProblem = Extract<
+  RecordingProblem,
+  'locationServicesOff' | 'permissionNeeded' | 'permissionDenied' | 'approximateLocation'
+>;
+
+export type LocationAccess = 'always' | 'whileUsing' | LocationProblem;
+
 export type DetectionStatus =
   | { state: 'on' }
   /** `problem` is set while it blocks the driver's last attempt to switch detection on. */

@@ -1,5 +1,10 @@
 import { createStore, type Value } from 'tinybase/store';
-import type { DetectionStatus, LiveFigures, RecordingProblem } from '../domain/recording-status';
+import type {
+  DetectionStatus,
+  LiveFigures,
+  LocationAccess,
+  RecordingProblem,
+} from '../domain/recording-status';
 import type { Settings } from '../domain/settings';
 import type { Vehicle } from '../domain/vehicle';
 
@@ -15,6 +20,8 @@ export interface AppState {
   /** Why the active trip is not recording properly. */
   activeTripProblem: RecordingProblem | null;
   detectionStatus: DetectionStatus;
+  /** Null until the first permission check has finished. */
+  locationAccess: LocationAccess | null;
 }
 
 export type AppStore = ReturnType<typeof createAppStore>;

@@ -22,6 +22,7 @@ export function createStorage(database: Database) {
     liveFigures: null,
     activeTripProblem: null,
     detectionStatus: { state: 'off', problem: null },
+    locationAccess: null,
   });
 
   /** Runs `operation` in one transaction, and updates the store once that is on disk. */

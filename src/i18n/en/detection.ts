@@ -1,4 +1,7 @@
 export const detection = {
+  /** The disclosure that Google Play requires before the prompt for background location. */
+  disclosure:
+    'Fuel Split uses your location to detect and measure drives, even when the app is closed or not in use.',
   needsAttention: 'Drives may be missed',
   staysOff: 'Detection stays off for now',
   problem: {

@@ -141,6 +141,10 @@ export function createPriceService({ records, store, commit }: Storage, ports: P
       }));
     },
 
+    hasBuildApiKey(): boolean {
+      return config.apiKey !== null && !isDemoApiKey(config.apiKey);
+    },
+
     getPersonalApiKey(): string | null {
       return records.get('personalApiKey');
     },

@@ -80,6 +80,12 @@ export function createDetectionService(
       await (problem === 'permissionNeeded' ? enable() : recording.fixProblem(problem));
     },
 
+    /** Prompts for "while using" if the system still asks, and otherwise opens its settings. */
+    async changeLocationAccess(): Promise<void> {
+      const problem = findLiveTripProblem(await permissions.getState());
+      await (problem === null ? permissions.openAppSettings() : recording.fixProblem(problem));
+    },
+
     /**
      * Runs on every foreground. A blocked `enable` finishes here once the driver has removed its
      * cause in the system settings.

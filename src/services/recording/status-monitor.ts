@@ -6,6 +6,7 @@ import { getDetectionChoice, type DetectionChoice } from './detection-choice';
 import {
   findDetectionProblem,
   findLiveTripProblem,
+  getLocationAccess,
   isDetectionPermitted,
 } from './permission-problems';
 import type { TrackingController } from './tracking-controller';
@@ -88,6 +89,7 @@ export function createStatusMonitor(
       const status = getDetectionStatus();
       storage.store.set('detectionStatus', status);
       storage.store.set('activeTripProblem', findActiveTripProblem());
+      storage.store.set('locationAccess', permissionState && getLocationAccess(permissionState));
       return status;
     },
   };

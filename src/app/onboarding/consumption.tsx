@@ -1,0 +1,1 @@
+export { ConsumptionStep as default } from '../../screens/onboarding/consumption-step';

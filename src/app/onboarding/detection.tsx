@@ -1,0 +1,1 @@
+export { DetectionStep as default } from '../../screens/onboarding/detection-step';

@@ -1,0 +1,1 @@
+export { FuelTypeStep as default } from '../../screens/onboarding/fuel-type-step';

@@ -1,0 +1,1 @@
+export { LicenseTextScreen as default } from '../../../screens/licenses/license-text-screen';

@@ -1,8 +1,0 @@
-import { useTranslation } from 'react-i18next';
-
-import { TabScreen } from '../../components/tab-screen';
-
-export function OnboardingScreen() {
-  const { t } = useTranslation();
-  return <TabScreen title={t('common.appName')} />;
-}
