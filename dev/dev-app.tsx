@@ -7,9 +7,9 @@ import { createRoutesWithInsets } from './inset-routes';
 import { prepareServices } from './prepare-services';
 
 async function createLaunch(platform: DevPlatform, options: DevOptions) {
-  const getServices = await prepareServices(platform, options);
+  const { getServices, simulateDrive } = await prepareServices(platform, options);
   const routes = options.insets && createRoutesWithInsets(options.insets);
-  return { platform, options, getServices, routes };
+  return { platform, options, getServices, simulateDrive, routes };
 }
 
 type Launch = Awaited<ReturnType<typeof createLaunch>>;
@@ -26,7 +26,7 @@ export function DevApp({ loadPlatform }: { loadPlatform: () => Promise<DevPlatfo
   if (!launch) {
     return null;
   }
-  const { platform, options, getServices, routes } = launch;
+  const { platform, options, getServices, simulateDrive, routes } = launch;
 
   function remountApp(nextOptions: DevOptions) {
     setLaunch(null);
@@ -38,7 +38,11 @@ export function DevApp({ loadPlatform }: { loadPlatform: () => Promise<DevPlatfo
       <AppRoot getServices={getServices} language={options.language} routes={routes} />
       <platform.ModalHost />
       {!options.isPanelHidden && (
-        <DevPanel options={options} onRestart={platform.reload ?? remountApp} />
+        <DevPanel
+          options={options}
+          onSimulateDrive={simulateDrive}
+          onRestart={platform.reload ?? remountApp}
+        />
       )}
     </>
   );

@@ -12,6 +12,7 @@ import { Text } from '../src/components/text';
 import { createThemedStyles, radii, spacing, useTheme } from '../src/components/theme';
 import { Touchable } from '../src/components/touchable';
 import type { DevOptions } from './dev-platform';
+import { SIMULATED_DISTANCE_KM, SPEED_FACTOR, type SimulatedSource } from './drive-simulation';
 import { parseScenarioName, SCENARIO_GROUPS, SCENARIOS } from './scenarios/scenarios';
 
 const LANGUAGE_OPTIONS = [
@@ -22,9 +23,15 @@ const LANGUAGE_OPTIONS = [
 interface DevPanelProps {
   options: DevOptions;
   onRestart: (options: DevOptions) => void;
+  onSimulateDrive: (source: SimulatedSource) => void;
 }
 
-function OptionsForm({ options, onRestart, onClose }: DevPanelProps & { onClose: () => void }) {
+function OptionsForm({
+  options,
+  onRestart,
+  onSimulateDrive,
+  onClose,
+}: DevPanelProps & { onClose: () => void }) {
   const [language, setLanguage] = useState(options.language);
   const [selectedNames, setSelectedNames] = useState<string[]>(options.scenarios);
 
@@ -40,6 +47,11 @@ function OptionsForm({ options, onRestart, onClose }: DevPanelProps & { onClose:
     onRestart({ ...options, language, scenarios: names.map(parseScenarioName) });
   }
 
+  function simulateDrive(source: SimulatedSource) {
+    onClose();
+    onSimulateDrive(source);
+  }
+
   return (
     <Screen
       footer={
@@ -49,6 +61,16 @@ function OptionsForm({ options, onRestart, onClose }: DevPanelProps & { onClose:
         </>
       }
     >
+      <Card>
+        <Text variant="heading">Simulate a drive</Text>
+        <Text tone="secondary">
+          {SIMULATED_DISTANCE_KM} km in the running app, {SPEED_FACTOR} times as fast as real time.
+        </Text>
+        <ChipGroup>
+          <Chip label="Detected trip" onPress={() => simulateDrive('auto')} />
+          <Chip label="Live trip" onPress={() => simulateDrive('live')} />
+        </ChipGroup>
+      </Card>
       <Text role="heading" variant="title">
         Scenarios
       </Text>

@@ -1,21 +1,25 @@
 import { appLifecycle, createId, systemClock } from '../src/adapters/system';
 import { createServices, type Services } from '../src/services/create-services';
-import type { Clock } from '../src/services/ports/system';
 import { createStorage } from '../src/storage/create-storage';
 import type { DevOptions, DevPlatform } from './dev-platform';
+import { createDriveSimulation } from './drive-simulation';
 import { createFakePorts } from './fakes/create-fake-ports';
 import { SCENARIOS } from './scenarios/scenarios';
 
-function createClockStartingAt(startTimeMs: number): Clock {
-  const offsetMs = startTimeMs - systemClock.getTimeMs();
-  return { ...systemClock, getTimeMs: () => systemClock.getTimeMs() + offsetMs };
+/** Runs in real time. A simulated drive also moves it forward with `advanceBy`. */
+function createClockStartingAt(startTimeMs: number) {
+  let offsetMs = startTimeMs - systemClock.getTimeMs();
+  return {
+    ...systemClock,
+    getTimeMs: () => systemClock.getTimeMs() + offsetMs,
+    advanceBy(durationMs: number) {
+      offsetMs += durationMs;
+    },
+  };
 }
 
-/** Applies the scenarios and returns the `getServices` prop of AppRoot. */
-export async function prepareServices(
-  platform: DevPlatform,
-  options: DevOptions,
-): Promise<() => Services> {
+/** Applies the scenarios and returns the `getServices` prop of AppRoot and `simulateDrive`. */
+export async function prepareServices(platform: DevPlatform, options: DevOptions) {
   const { startTimeMs = systemClock.getTimeMs(), language } = options;
   const scenarios = options.scenarios.map((name) => SCENARIOS[name]);
   const database = platform.openDatabase({ isEmpty: scenarios.length > 0 });
@@ -32,8 +36,9 @@ export async function prepareServices(
     await prepare?.({ ports, storage, services: createServices(ports) });
   }
 
+  const clock = createClockStartingAt(startTimeMs);
+
   function startServices(): Services {
-    const clock = createClockStartingAt(startTimeMs);
     const services = createServices({
       ...ports,
       ...platform.ports,
@@ -45,5 +50,9 @@ export async function prepareServices(
   }
 
   let startedServices: Services | undefined;
-  return () => (startedServices ??= startServices());
+  const getServices = () => (startedServices ??= startServices());
+  return {
+    getServices,
+    simulateDrive: createDriveSimulation(getServices, clock, ports.notifications),
+  };
 }

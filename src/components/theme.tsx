@@ -113,6 +113,7 @@ function createHeroTheme({ colors }: Theme): Theme {
       accent: colors.highlight,
       onAccent: colors.onHighlight,
       accentMuted: 'rgba(255, 255, 255, 0.1)',
+      warningMuted: 'rgba(255, 255, 255, 0.1)',
       selected: colors.onHero,
     },
   };

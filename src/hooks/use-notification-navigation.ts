@@ -1,22 +1,26 @@
-import { router } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 
 import type { NotificationTarget } from '../services/ports/notifications';
 import { useServices } from './use-services';
 
-function openTarget(target: NotificationTarget): void {
-  switch (target.screen) {
-    case 'trip':
-      return router.navigate(`/trip/${target.tripId}`);
-    case 'activeTrip':
-      return router.navigate('/active-trip');
-    case 'home':
-      return router.dismissTo('/');
-  }
-}
-
 /** Opens the screen of a tapped notification, also of the one that launched the app. */
 export function useNotificationNavigation(): void {
   const { recording } = useServices();
-  useEffect(() => recording.subscribeToNotificationOpen(openTarget), [recording]);
+  // The global `router` throws during the first render's effects, which is when a launch tap arrives.
+  const router = useRouter();
+
+  useEffect(() => {
+    function openTarget(target: NotificationTarget): void {
+      switch (target.screen) {
+        case 'trip':
+          return router.navigate(`/trip/${target.tripId}`);
+        case 'activeTrip':
+          return router.navigate('/active-trip');
+        case 'home':
+          return router.dismissTo('/');
+      }
+    }
+    return recording.subscribeToNotificationOpen(openTarget);
+  }, [recording, router]);
 }

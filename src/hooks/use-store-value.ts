@@ -4,5 +4,6 @@ import { useServices } from './use-services';
 
 /** Re-renders the caller only when this value changes. */
 export function useStoreValue<Key extends keyof AppState>(key: Key): AppState[Key] {
-  return useValue(key, useServices().store.tinybaseStore) as AppState[Key];
+  // TinyBase's hook returns a stored null as undefined.
+  return (useValue(key, useServices().store.tinybaseStore) ?? null) as AppState[Key];
 }

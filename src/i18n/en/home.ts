@@ -5,7 +5,7 @@ export const home = {
   seeAll: 'See all',
   noTrips: {
     title: 'No trips yet',
-    message: 'Start a trip and see what it costs per person.',
+    message: 'Start a trip and see what the fuel costs for each person.',
     whileRecording: 'Your first trip appears here once it ends.',
   },
   activeTrip: {
@@ -49,7 +49,7 @@ export const home = {
     today: 'today, {{time}}',
     yesterday: 'yesterday, {{time}}',
     offline: 'Offline – can’t get the current price',
-    serviceError: 'The price service isn’t answering right now',
+    serviceError: 'The price service isn’t answering',
     rejectedKey: 'The price service rejected the key',
     missingKey: 'Live prices need a free key',
     noOpenStation: 'No open station within {{radiusKm}} km sells {{fuel}}',

@@ -32,7 +32,9 @@ function FigureTile({ label, value, unit }: { label: string; value: string; unit
 
 function DistanceTile({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
-  const value = useFormat().formatDecimal(useLiveFigures(trip).distanceKm, 1);
+  const { distanceKm } = useLiveFigures(trip);
+  // Four digits and a decimal do not fit beside the unit.
+  const value = useFormat().formatDecimal(distanceKm, distanceKm < 1000 ? 1 : 0);
   return <FigureTile label={t('activeTrip.distance')} value={value} unit="km" />;
 }
 

@@ -5,6 +5,7 @@ import { useQuery } from '../../hooks/use-query';
 import { useServices } from '../../hooks/use-services';
 import { useStoreValue } from '../../hooks/use-store-value';
 import { BackupReminder } from './backup-reminder';
+import { DetectionBanner } from './detection-banner';
 import { DetectionPill } from './detection-pill';
 import { PriceBanner } from './price-banner';
 import { PriceCard } from './price-card';
@@ -30,6 +31,7 @@ export function HomeScreen() {
       )}
       <PriceCard status={priceStatus} />
       <TripActions />
+      <DetectionBanner />
       <RecentTrips />
       <BackupReminder />
     </TabScreen>

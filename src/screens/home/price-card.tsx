@@ -106,7 +106,7 @@ function UnknownPrice({ hasFailed }: { hasFailed: boolean }) {
       <View style={styles.enterButton}>
         <Button
           label={t('home.price.enter')}
-          variant="highlight"
+          variant="secondary"
           size="small"
           onPress={openPriceForm}
         />
