@@ -86,7 +86,7 @@ export const backup = {
     trips_one: '{{number}} Fahrt aus dem Backup steht jetzt in deinem Verlauf.',
     trips_other: '{{number}} Fahrten aus dem Backup stehen jetzt in deinem Verlauf.',
     detectionOff:
-      'Die automatische Erkennung ist aus, weil dieses Handy erst deine Erlaubnis braucht. Schalte sie in den Einstellungen ein.',
+      'Die Fahrterkennung ist aus und braucht auf diesem Handy deine Erlaubnis. Schalte sie in den Einstellungen ein.',
   },
   fileName: { backup: 'fuel-split-backup', csv: 'fuel-split-fahrten' },
   csvColumns: {

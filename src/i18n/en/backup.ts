@@ -6,7 +6,7 @@ export const backup = {
     lastBackup: 'Last backup',
     noBackup: 'None yet',
     explanation:
-      'Your trips exist only on this phone. Export a backup before you change phones or uninstall the app.',
+      'Your trips exist only on this phone. Back them up before you switch phones or uninstall.',
     reminder: '{{number}} or more trips aren’t in a backup yet.',
     exportBackup: 'Export backup',
     exportFailed: 'Couldn’t export. Check that your phone has free space and try again.',
@@ -83,8 +83,8 @@ export const backup = {
     title: 'Backup imported',
     restoreTitle: 'Welcome back',
     noTrips: 'No trip was added or replaced.',
-    trips_one: '{{number}} trip from the backup is now in your history.',
-    trips_other: '{{number}} trips from the backup are now in your history.',
+    trips_one: '{{number}} trip is now in your history.',
+    trips_other: '{{number}} trips are now in your history.',
     detectionOff:
       'Automatic detection is off, because this phone needs your permission first. Turn it on in Settings.',
   },

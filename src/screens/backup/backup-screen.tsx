@@ -27,7 +27,10 @@ export function BackupScreen() {
   const screenTitle = t(isRestore ? 'backup.restoreTitle' : 'backup.importTitle');
   const cancelButton = <Button label={t('common.cancel')} variant="plain" onPress={resetFlow} />;
   const doneButton = (
-    <Button label={t('common.done')} onPress={isRestore ? () => router.replace('/') : resetFlow} />
+    <Button
+      label={t('common.done')}
+      onPress={isRestore ? () => router.dismissTo('/') : resetFlow}
+    />
   );
 
   switch (state.step) {

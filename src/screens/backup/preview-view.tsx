@@ -94,6 +94,7 @@ export function PreviewView({
   const { t } = useTranslation();
   const { formatCount, formatDate } = useFormat();
   const { changes, header, isRestore, hasConflicts } = preview;
+  const hasPayoutChange = preview.payoutDetailsChange !== 'none';
   const { newCount } = changes.trips;
   const confirmLabel = t(isRestore ? 'backup.preview.restore' : 'backup.preview.import');
   const filledLists = IMPORTED_LISTS.filter((list) => Object.values(changes[list]).some(Boolean));
@@ -131,10 +132,12 @@ export function PreviewView({
         </Text>
       </HeroCard>
       <ListCard>
+        {/* Changed bank details come first, where a small screen shows them without scrolling. */}
+        {hasPayoutChange && <PayoutDetailsRow preview={preview} />}
         {filledLists.map((list) => (
           <ListChangeRow key={list} list={list} counts={changes[list]} />
         ))}
-        <PayoutDetailsRow preview={preview} />
+        {!hasPayoutChange && <PayoutDetailsRow preview={preview} />}
         <VehicleRow preview={preview} />
       </ListCard>
     </Screen>
