@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '../../src/domain/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/durations';
 import { DriveSimulator } from '../fakes/drive-simulator';
 import type { Scenario, ScenarioContext } from './scenario';
 
@@ -25,6 +25,14 @@ async function recordDrive(
 }
 
 export const RECORDING_SCENARIOS = {
+  detectionOn: { label: 'Detection on', prepare: ({ services }) => services.detection.enable() },
+  detectionPaused: {
+    label: 'Detection paused',
+    async prepare({ services: { detection, clock } }) {
+      await detection.enable();
+      await detection.pause(clock.getTimeMs() + 7 * DAY_MS);
+    },
+  },
   startedTrip: {
     label: 'Live trip without GPS yet',
     prepare: ({ services }) => services.recording.startTrip(),
