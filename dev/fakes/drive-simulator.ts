@@ -58,7 +58,8 @@ export class DriveSimulator {
     return { ...this.position, timestampMs, accuracyM: 5, speedMps: speedKmh / 3.6 };
   }
 
-  private async deliverBatches(durationMs: number, speedKmh: number): Promise<void> {
+  /** Continues at `speedKmh` without a motion event, with one batch for each 10 s. */
+  async deliverBatches(durationMs: number, speedKmh: number): Promise<void> {
     for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += BATCH_INTERVAL_MS) {
       const batchDurationMs = Math.min(BATCH_INTERVAL_MS, durationMs - elapsedMs);
       const fixes = this.moveCar(batchDurationMs, speedKmh);
