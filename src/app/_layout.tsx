@@ -24,7 +24,8 @@ export default function RootLayout() {
   return (
     <ThemeProvider value={useNavigationTheme()}>
       <Stack screenOptions={useStackOptions()}>
-        <Stack.Protected guard={onboardingDone}>
+        {/* Without `redirectTo`, the router falls back to any unguarded route, such as backup. */}
+        <Stack.Protected guard={onboardingDone} redirectTo="onboarding">
           <Stack.Screen name="(tabs)" options={NO_HEADER} />
           <Stack.Screen name="price" options={MODAL} />
           <Stack.Screen name="active-trip" options={FULL_SCREEN} />
@@ -48,7 +49,7 @@ export default function RootLayout() {
           <Stack.Screen name="settings/licenses/index" />
           <Stack.Screen name="settings/licenses/[packageIndex]" />
         </Stack.Protected>
-        <Stack.Protected guard={!onboardingDone}>
+        <Stack.Protected guard={!onboardingDone} redirectTo="(tabs)">
           <Stack.Screen name="onboarding" options={NO_HEADER} />
         </Stack.Protected>
         <Stack.Screen name="backup" />

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { seedSampleData } from '../../dev/sample-data';
 import {
@@ -140,7 +140,7 @@ describe('import', () => {
 describe('restore before set-up', () => {
   async function previewRestore() {
     const app = await renderApp({ isOnboarded: false });
-    await act(async () => router.push('/backup'));
+    await app.pressButton('Restore a backup');
     app.ports.filePicker.nextFile = { content: buildBackupText() };
     await app.pressButton('Choose file');
     return app;
