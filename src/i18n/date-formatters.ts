@@ -33,6 +33,12 @@ const PATTERNS: Record<Language, Record<DateStyle, string>> = {
   },
 };
 
+/** True for the current month and the eleven before it, in which a date needs no year. */
+export function isWithinLastYear(timeMs: number, nowMs: number): boolean {
+  const monthCount = differenceInCalendarMonths(nowMs, timeMs);
+  return monthCount >= 0 && monthCount < 12;
+}
+
 /** All results are in the phone's current time zone. */
 export function createDateFormatters(language: Language, t: TFunction) {
   function formatDate(timeMs: number, style: DateStyle): string {
@@ -57,8 +63,7 @@ export function createDateFormatters(language: Language, t: TFunction) {
 
     /** "9 Jan" within the last twelve months, and otherwise "9 Jan 2026". */
     formatShortDate(timeMs: number, nowMs: number): string {
-      const monthCount = differenceInCalendarMonths(nowMs, timeMs);
-      return formatDate(timeMs, monthCount >= 0 && monthCount < 12 ? 'dayMonth' : 'date');
+      return formatDate(timeMs, isWithinLastYear(timeMs, nowMs) ? 'dayMonth' : 'date');
     },
 
     /** "Today, 07:42" */

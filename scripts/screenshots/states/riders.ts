@@ -9,6 +9,7 @@ const fillField = (page: Page, name: string, text: string) =>
 const TAB_STATES: ScreenshotState[] = [
   { name: 'riders-empty', scenarios: ['empty'], path: '/riders' },
   { name: 'riders-balances', scenarios: ['sample'], path: '/riders' },
+  { name: 'riders-review', scenarios: ['sample', 'reviewBacklog'], path: '/riders' },
   {
     name: 'riders-mixed',
     scenarios: ['sample', 'mixedBalances', 'unpricedShare', 'riderWithoutTrips'],

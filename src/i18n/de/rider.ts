@@ -55,6 +55,7 @@ export const rider: typeof english = {
     paid: 'Bezahlt',
     open: 'Offen',
     credit: 'Guthaben',
+    creditBalance: 'Saldo (Guthaben)',
     trips: 'Fahrten',
     noTrips: 'Keine Fahrten in diesem Monat',
     payments: 'Zahlungen',
@@ -84,7 +85,7 @@ export const rider: typeof english = {
     scan: 'Mit der Banking-App scannen',
     giroCodeLabel: 'GiroCode für eine Überweisung von {{amount}}',
     noGiroCode: 'Für Konten in diesem Land gibt es keinen GiroCode.',
-    paypal: 'Deine Nachricht enthält diesen PayPal-Link',
+    paypal: 'Dieser Link wird mitgeschickt',
     addDetailsTitle: 'Ein Scan, schon bezahlt',
     addDetailsMessage:
       'Mit deiner IBAN bekommt {{name}} einen Code, der die ganze Überweisung ausfüllt.',

@@ -24,7 +24,7 @@ export const riders: typeof english = {
   },
   row: {
     settled: 'Bezahlt',
-    credit: 'Guthaben',
+    credit: '{{amount}} Guthaben',
     paidOn: 'Zahlung am {{date}}',
     noTrips: 'Noch keine Fahrten',
     archived: 'Archiviert',

@@ -22,7 +22,7 @@ export const riders = {
   },
   row: {
     settled: 'Settled',
-    credit: 'Credit',
+    credit: '{{amount}} credit',
     paidOn: 'Paid on {{date}}',
     noTrips: 'No trips yet',
     archived: 'Archived',

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { useFormik } from 'formik';
+import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
 import { FormScreen } from '../../components/form-screen';
 import { SectionHeader } from '../../components/section-header';
-import { Text } from '../../components/text';
 import { TextField } from '../../components/text-field';
 import { showToast } from '../../components/toast';
 import {
@@ -14,27 +14,16 @@ import {
   normalizePayoutInput,
   type PayoutInput,
 } from '../../domain/payout-input';
+import { useGuardedForm } from '../../hooks/use-guarded-form';
 import { useQuery } from '../../hooks/use-query';
-import { useRunAction } from '../../hooks/use-run-action';
 import { useServices } from '../../hooks/use-services';
-import { useSingleSubmit } from '../../hooks/use-single-submit';
-import { useUnsavedChangesGuard } from '../../hooks/use-unsaved-changes-guard';
 
 export function PayoutDetailsScreen() {
   const { t } = useTranslation();
   const { payments } = useServices();
-  const runAction = useRunAction();
   const { accountHolder, iban, paypalName } = useQuery(payments.getPayoutDetails);
 
-  const submit = useSingleSubmit((input: PayoutInput) =>
-    runAction(() => {
-      payments.savePayoutDetails(normalizePayoutInput(input));
-      showToast(t('payoutDetails.saved'));
-      allowLeaving();
-      router.back();
-    }),
-  );
-  const form = useFormik<PayoutInput>({
+  const { form, submit } = useGuardedForm<PayoutInput>({
     initialValues: {
       accountHolder: accountHolder ?? '',
       iban: formatIban(iban ?? ''),
@@ -47,9 +36,12 @@ export function PayoutDetailsScreen() {
           t(error),
         ]),
       ),
-    onSubmit: submit,
+    onSave(input) {
+      payments.savePayoutDetails(normalizePayoutInput(input));
+      showToast(t('payoutDetails.saved'));
+    },
+    onSaved: () => router.back(),
   });
-  const allowLeaving = useUnsavedChangesGuard(form.dirty);
 
   const getFieldProps = (field: keyof PayoutInput) => ({
     label: t(`payoutDetails.${field}`),
@@ -63,7 +55,7 @@ export function PayoutDetailsScreen() {
   return (
     <FormScreen
       title={t('payoutDetails.title')}
-      footer={<Button label={t('common.save')} onPress={form.submitForm} />}
+      footer={<Button label={t('common.save')} onPress={submit} />}
     >
       <SectionHeader title={t('payoutDetails.transfer')} />
       <TextField
@@ -80,9 +72,7 @@ export function PayoutDetailsScreen() {
         autoCapitalize="none"
         autoComplete="off"
       />
-      <Text variant="caption" tone="secondary" align="center">
-        {t('payoutDetails.privacyNote')}
-      </Text>
+      <Banner icon={Lock} tone="neutral" message={t('payoutDetails.privacyNote')} />
     </FormScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import type { UnpaidTrips } from '../../domain/balance';
+import { isWithinLastYear } from '../../i18n/date-formatters';
 import type { Localization } from '../../i18n/localization';
 
 function formatPeriod(trips: UnpaidTrips, nowMs: number, { t, formatters }: Localization): string {
@@ -13,7 +14,10 @@ function formatPeriod(trips: UnpaidTrips, nowMs: number, { t, formatters }: Loca
     const firstDay = new Date(firstStartedAtMs).getDate();
     return t('rider.balance.periodInMonth', { firstDay, lastDate });
   }
-  return `${formatters.formatShortDate(firstStartedAtMs, nowMs)} – ${lastDate}`;
+  const style = isWithinLastYear(firstStartedAtMs, nowMs) ? 'dayMonth' : 'date';
+  return [firstStartedAtMs, lastStartedAtMs]
+    .map((timeMs) => formatters.formatDate(timeMs, style))
+    .join(' – ');
 }
 
 /** "34 trips · 795.6 km · 1–23 Dec" */

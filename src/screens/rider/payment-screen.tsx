@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useFormik } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,10 +13,9 @@ import { showToast } from '../../components/toast';
 import { parseNumberInput } from '../../domain/number-input';
 import { roundToCents } from '../../domain/rounding';
 import { useFormat } from '../../hooks/use-format';
+import { useGuardedForm } from '../../hooks/use-guarded-form';
 import { useRunAction } from '../../hooks/use-run-action';
 import { useServices } from '../../hooks/use-services';
-import { useSingleSubmit } from '../../hooks/use-single-submit';
-import { useUnsavedChangesGuard } from '../../hooks/use-unsaved-changes-guard';
 import { getRiderPath } from './rider-path';
 import { RiderRoute, type RiderContentProps } from './rider-route';
 
@@ -47,15 +45,15 @@ function BalancePreview({
     <Card>
       <KeyValueRow
         label={t(balanceCents < 0 ? 'rider.statement.credit' : 'rider.statement.open')}
-        value={formatCents(balanceCents)}
+        value={formatCents(Math.abs(balanceCents))}
       />
-      <KeyValueRow label={t('rider.payment.thisPayment')} value={formatCents(-amountCents)} />
+      <KeyValueRow label={t('rider.payment.thisPayment')} value={formatCents(amountCents)} />
       <Divider isDashed />
       <KeyValueRow
         label={t(
           remainingCents < 0 ? 'rider.payment.creditAfterwards' : 'rider.payment.openAfterwards',
         )}
-        value={formatCents(remainingCents)}
+        value={formatCents(Math.abs(remainingCents))}
         isStrong
       />
     </Card>
@@ -75,35 +73,27 @@ function PaymentContent({ balance }: RiderContentProps) {
     paidAtMs: clock.getTimeMs(),
   }));
 
-  const submit = useSingleSubmit(({ amount, paidAtMs }: PaymentValues) =>
-    runAction(() => {
-      const amountCents = parseAmountCents(amount);
-      const id = payments.recordPayment({ riderId: rider.id, amountCents, paidAtMs });
-      nativeUi.playHaptic('success');
-      showToast(
-        t('rider.payment.recorded', { amount: formatCents(amountCents), name: rider.name }),
-        {
-          id,
-          durationMs: UNDO_DURATION_MS,
-          action: {
-            label: t('common.undo'),
-            onPress: () => runAction(() => payments.deletePayment(id)),
-          },
-        },
-      );
-      allowLeaving();
-      router.dismissTo(getRiderPath(rider.id));
-    }),
-  );
-  const form = useFormik({
+  function savePayment({ amount, paidAtMs }: PaymentValues) {
+    const amountCents = parseAmountCents(amount);
+    const id = payments.recordPayment({ riderId: rider.id, amountCents, paidAtMs });
+    const undoPayment = () => runAction(() => payments.deletePayment(id));
+    nativeUi.playHaptic('success');
+    showToast(t('rider.payment.recorded', { amount: formatCents(amountCents), name: rider.name }), {
+      id,
+      durationMs: UNDO_DURATION_MS,
+      action: { label: t('common.undo'), onPress: undoPayment },
+    });
+  }
+
+  const { form, submit } = useGuardedForm({
     initialValues,
     validate({ amount }) {
       const { error } = parseNumberInput('payment', amount);
       return error === null ? {} : { amount: t(error) };
     },
-    onSubmit: submit,
+    onSave: savePayment,
+    onSaved: () => router.dismissTo(getRiderPath(rider.id)),
   });
-  const allowLeaving = useUnsavedChangesGuard(form.dirty);
 
   async function pickDate() {
     const paidAtMs = await nativeUi.pickDateTime({
@@ -122,7 +112,7 @@ function PaymentContent({ balance }: RiderContentProps) {
   return (
     <FormScreen
       title={t('rider.payment.title', { name: rider.name })}
-      footer={<Button label={t('rider.payment.save')} onPress={form.submitForm} />}
+      footer={<Button label={t('rider.payment.save')} onPress={submit} />}
     >
       <TextField
         label={t('rider.payment.amount')}

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,10 +7,8 @@ import { FormScreen } from '../../components/form-screen';
 import { TextField } from '../../components/text-field';
 import type { Rider } from '../../domain/rider';
 import { parseRiderName } from '../../domain/rider-name';
-import { useRunAction } from '../../hooks/use-run-action';
+import { useGuardedForm } from '../../hooks/use-guarded-form';
 import { useServices } from '../../hooks/use-services';
-import { useSingleSubmit } from '../../hooks/use-single-submit';
-import { useUnsavedChangesGuard } from '../../hooks/use-unsaved-changes-guard';
 
 interface RiderNameFormProps {
   /** Null for a new rider. */
@@ -23,37 +20,23 @@ interface RiderNameFormProps {
 export function RiderNameForm({ rider, renderActions }: RiderNameFormProps) {
   const { t } = useTranslation();
   const { riders } = useServices();
-  const runAction = useRunAction();
 
-  function saveName({ name }: { name: string }): Promise<boolean> {
-    return runAction(() => {
-      if (rider === null) {
-        riders.addRider(name);
-      } else {
-        riders.renameRider(rider.id, name);
-      }
-      allowLeaving();
-      router.back();
-    });
-  }
-
-  const form = useFormik({
+  const { form, submit, allowLeaving } = useGuardedForm({
     initialValues: { name: rider?.name ?? '' },
     validate({ name }) {
       const otherRiders = riders.getRiders().filter(({ id }) => id !== rider?.id);
       const { error } = parseRiderName(name, otherRiders);
       return error === null ? {} : { name: t(error) };
     },
-    onSubmit: saveName,
+    onSave: ({ name }) =>
+      rider === null ? riders.addRider(name) : riders.renameRider(rider.id, name),
+    onSaved: () => router.back(),
   });
-  const allowLeaving = useUnsavedChangesGuard(form.dirty);
-  // Also skips validation: a second tap would report the rider just added as a duplicate.
-  const submitForm = useSingleSubmit(async () => (await form.submitForm()) === true);
 
   return (
     <FormScreen
       title={t(rider === null ? 'riders.add' : 'rider.form.editTitle')}
-      footer={<Button label={t('common.save')} onPress={submitForm} />}
+      footer={<Button label={t('common.save')} onPress={submit} />}
     >
       <TextField
         label={t('rider.form.name')}
@@ -63,7 +46,7 @@ export function RiderNameForm({ rider, renderActions }: RiderNameFormProps) {
         returnKeyType="done"
         value={form.values.name}
         onChangeText={form.handleChange('name')}
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submit}
         error={form.submitCount > 0 ? form.errors.name : undefined}
       />
       {renderActions?.(allowLeaving)}

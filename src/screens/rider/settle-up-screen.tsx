@@ -2,17 +2,17 @@ import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Copy from 'lucide-react-native/icons/copy';
-import Landmark from 'lucide-react-native/icons/landmark';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '../../components/button';
 import { ListCard } from '../../components/card';
 import { EmptyState } from '../../components/empty-state';
 import { ListRow } from '../../components/list-row';
 import { Screen } from '../../components/screen';
-import { showToast } from '../../components/toast';
 import { useFormat } from '../../hooks/use-format';
 import { useQuery } from '../../hooks/use-query';
 import { useRunAction } from '../../hooks/use-run-action';
@@ -63,20 +63,37 @@ function RequestButtons({ request }: { request: PaymentRequest }) {
   );
 }
 
+/** Confirms in place, because a toast would cover the footer's first button. */
+function CopyIbanRow({ iban }: { iban: string }) {
+  const { t } = useTranslation();
+  const { nativeUi } = useServices();
+  const runAction = useRunAction();
+  const [isCopied, setIsCopied] = useState(false);
+
+  const copyIban = () =>
+    runAction(async () => {
+      await nativeUi.copyText(iban);
+      setIsCopied(true);
+      AccessibilityInfo.announceForAccessibility(t('rider.settleUp.ibanCopied'));
+    }, t('shell.actionFailed'));
+
+  return (
+    <ListRow
+      icon={isCopied ? Check : Copy}
+      tone={isCopied ? 'accent' : 'default'}
+      title={t(isCopied ? 'rider.settleUp.ibanCopied' : 'rider.settleUp.copyIban')}
+      onPress={copyIban}
+    />
+  );
+}
+
 function SettleUpContent({ balance }: RiderContentProps) {
   const { t } = useTranslation();
-  const { nativeUi, payments } = useServices();
-  const runAction = useRunAction();
+  const { payments } = useServices();
   const payoutDetails = useQuery(payments.getPayoutDetails);
   const { rider, unpaidTrips } = balance;
   const { iban } = payoutDetails;
   const request = unpaidTrips && { balance, unpaidTrips, payoutDetails };
-
-  const copyIban = (text: string) =>
-    runAction(async () => {
-      await nativeUi.copyText(text);
-      showToast(t('rider.settleUp.ibanCopied'));
-    }, t('shell.actionFailed'));
 
   return (
     <Screen
@@ -98,21 +115,7 @@ function SettleUpContent({ balance }: RiderContentProps) {
           hasChevron
           onPress={() => router.dismissTo(getRiderPath(rider.id))}
         />
-        {iban !== null && (
-          <ListRow
-            icon={Copy}
-            title={t('rider.settleUp.copyIban')}
-            onPress={() => copyIban(iban)}
-          />
-        )}
-        {iban !== null && (
-          <ListRow
-            icon={Landmark}
-            title={t('payoutDetails.title')}
-            hasChevron
-            onPress={() => router.push('/payout-details')}
-          />
-        )}
+        {iban !== null && <CopyIbanRow iban={iban} />}
       </ListCard>
     </Screen>
   );

@@ -24,7 +24,7 @@ export function getSummaryLines(statement: Statement, { t, formatters }: Localiz
       ...(paidCents === 0 ? [] : [createLine(t('rider.statement.paid'), -paidCents)]),
     ],
     total: createLine(
-      t(openCents < 0 ? 'rider.statement.credit' : 'rider.statement.open'),
+      t(openCents < 0 ? 'rider.statement.creditBalance' : 'rider.statement.open'),
       openCents,
     ),
   };

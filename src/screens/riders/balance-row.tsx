@@ -14,6 +14,9 @@ import { isSettled, type DetailedBalance } from '../../domain/balance';
 import { useFormat } from '../../hooks/use-format';
 import { useServices } from '../../hooks/use-services';
 
+/** Keeps the bar of a small balance visible beside a large one. */
+const MINIMUM_BAR_FRACTION = 0.04;
+
 interface BalanceRowProps {
   balance: DetailedBalance;
   /** The open amount that fills the bar. */
@@ -25,13 +28,18 @@ export function BalanceRow({ balance, largestCents }: BalanceRowProps) {
   const { formatCents, formatShortDate } = useFormat();
   const { clock } = useServices();
   const { rider, balanceCents, unpaidTrips, unpricedTripCount, tripCount, lastPaidAtMs } = balance;
-  const hasSettledPill = isSettled(balance) && tripCount > 0;
   const amount = formatCents(Math.abs(balanceCents));
 
-  function describeActivity(): string {
+  function getPill() {
     if (balanceCents < 0) {
-      return t('riders.row.credit');
+      return { label: t('riders.row.credit', { amount }), tone: 'neutral' as const };
     }
+    return isSettled(balance) && tripCount > 0
+      ? { label: t('riders.row.settled'), icon: Check }
+      : null;
+  }
+
+  function describeActivity(): string {
     if (unpaidTrips === null && lastPaidAtMs !== null) {
       return t('riders.row.paidOn', { date: formatShortDate(lastPaidAtMs, clock.getTimeMs()) });
     }
@@ -40,15 +48,15 @@ export function BalanceRow({ balance, largestCents }: BalanceRowProps) {
       : t('riders.row.noTrips');
   }
 
+  const pill = getPill();
   const activity = describeActivity();
-  const subtitle = rider.isArchived ? `${t('riders.row.archived')} · ${activity}` : activity;
+  const archivedNote = rider.isArchived ? t('riders.row.archived') : undefined;
   const warning =
     unpricedTripCount > 0 ? t('riders.row.unpriced', { count: unpricedTripCount }) : undefined;
-  const status = hasSettledPill ? t('riders.row.settled') : amount;
 
   return (
     <Touchable
-      label={joinLabels(rider.name, status, subtitle, warning)}
+      label={joinLabels(rider.name, pill?.label ?? amount, activity, archivedNote, warning)}
       onPress={() => router.push(`/rider/${encodeURIComponent(rider.id)}`)}
     >
       <RowLayout leading={<Avatar name={rider.name} />}>
@@ -57,9 +65,9 @@ export function BalanceRow({ balance, largestCents }: BalanceRowProps) {
             <Text weight="semibold" numberOfLines={2} style={styles.name}>
               {rider.name}
             </Text>
-            {hasSettledPill ? (
+            {pill ? (
               <View style={styles.pill}>
-                <StatusPill label={status} icon={Check} />
+                <StatusPill {...pill} />
               </View>
             ) : (
               <Text weight="semibold" tone={balanceCents > 0 ? 'default' : 'secondary'} isTabular>
@@ -69,14 +77,22 @@ export function BalanceRow({ balance, largestCents }: BalanceRowProps) {
           </View>
           <View style={styles.line}>
             <Text variant="caption" tone="secondary" style={styles.subtitle}>
-              {subtitle}
+              {activity}
             </Text>
             {balanceCents > 0 && (
               <View style={styles.bar}>
-                <ProgressBar fraction={balanceCents / largestCents} label={null} />
+                <ProgressBar
+                  fraction={Math.max(balanceCents / largestCents, MINIMUM_BAR_FRACTION)}
+                  label={null}
+                />
               </View>
             )}
           </View>
+          {archivedNote && (
+            <Text variant="caption" tone="secondary">
+              {archivedNote}
+            </Text>
+          )}
           {warning && (
             <Text variant="caption" tone="warning">
               {warning}
@@ -93,8 +109,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
   // Keeps the row as high as one with an amount.
-  pill: { marginVertical: -spacing.xs },
-  // Aligns the bars of all rows.
-  subtitle: { minWidth: 80, flexShrink: 1 },
-  bar: { flex: 1 },
+  pill: { maxWidth: '70%', marginVertical: -spacing.xs },
+  subtitle: { flex: 1 },
+  bar: { width: '55%' },
 });

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../../components/card';
 import { IconTile } from '../../components/icon-tile';
-import { ListRow } from '../../components/list-row';
+import { RowLayout } from '../../components/row-layout';
 import { Text } from '../../components/text';
+import { joinLabels, Touchable } from '../../components/touchable';
 import { useQuery } from '../../hooks/use-query';
 import { useServices } from '../../hooks/use-services';
 
@@ -16,19 +17,27 @@ export function ReviewCard() {
   if (reviewCount === 0) {
     return null;
   }
+  const title = t('riders.review.title', { count: reviewCount });
+  const subtitle = t('riders.review.subtitle');
+  const action = t('riders.review.action');
+
   return (
     <ListCard>
-      <ListRow
-        leading={<IconTile icon={Inbox} tone="warning" />}
-        title={t('riders.review.title', { count: reviewCount })}
-        subtitle={t('riders.review.subtitle')}
-        trailing={
-          <Text tone="accent" weight="semibold" maxFontSizeMultiplier={1.3}>
-            {t('riders.review.action')}
+      <Touchable label={joinLabels(title, subtitle, action)} onPress={() => router.push('/review')}>
+        <RowLayout
+          leading={<IconTile icon={Inbox} tone="warning" />}
+          values={
+            <Text tone="accent" weight="semibold">
+              {action}
+            </Text>
+          }
+        >
+          <Text weight="semibold">{title}</Text>
+          <Text variant="caption" tone="secondary">
+            {subtitle}
           </Text>
-        }
-        onPress={() => router.push('/review')}
-      />
+        </RowLayout>
+      </Touchable>
     </ListCard>
   );
 }
