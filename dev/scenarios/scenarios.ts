@@ -6,6 +6,7 @@ import { PRICE_SCENARIOS } from './price-scenarios';
 import { RECORDING_SCENARIOS } from './recording-scenarios';
 import { RIDER_SCENARIOS } from './rider-scenarios';
 import type { Scenario } from './scenario';
+import { SETTINGS_SCENARIOS } from './settings-scenarios';
 import { TRIP_SCENARIOS } from './trip-scenarios';
 
 /** The dev panel lists the groups, and applies the chosen scenarios, in this order. */
@@ -14,6 +15,7 @@ export const SCENARIO_GROUPS = {
   Trips: TRIP_SCENARIOS,
   Riders: RIDER_SCENARIOS,
   History: HISTORY_SCENARIOS,
+  Settings: SETTINGS_SCENARIOS,
   Prices: PRICE_SCENARIOS,
   Recording: RECORDING_SCENARIOS,
   Location: PERMISSION_SCENARIOS,
