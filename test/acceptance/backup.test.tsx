@@ -26,7 +26,7 @@ test('check 10: deleted trips return from a backup with the same ids and costs',
   await app.pressButton(/^Import a backup/);
   await app.pressButton('Import');
 
-  await screen.findByText('2 trips are now in your history.');
+  await screen.findByText('2 imported trips are in your history.');
   expect(dumpDatabase(app.ports.database).trips).toMatchObject([
     { id: 'first', total_cost: 12.6, per_person_cost: 4.2 },
     { id: 'second', total_cost: 1.005, per_person_cost: 1.005 },

@@ -48,7 +48,12 @@ function importFile(page: Page, t: TFunction, text = buildBackupText(640)): Prom
   return pickFile(page, t('backup.overview.import'), text);
 }
 
+function openRestore(page: Page, t: TFunction): Promise<void> {
+  return pressButton(page, t('onboarding.fuelType.restore'));
+}
+
 async function previewRestore(page: Page, t: TFunction): Promise<void> {
+  await openRestore(page, t);
   await pickFile(page, t('backup.restore.chooseFile'), buildBackupText(1240));
   await page.getByText(t('backup.preview.hint')).waitFor();
 }
@@ -116,12 +121,12 @@ export const states: ScreenshotState[] = [
     steps: (page, t) =>
       importFile(page, t, buildBackupText(3).replace(/("endedAt":"[^Z]+)Z/, '$1')),
   },
-  { name: 'backup-restore', scenarios: ['fresh'], path },
-  { name: 'backup-restore-preview', scenarios: ['fresh'], path, steps: previewRestore },
+  { name: 'backup-restore', scenarios: ['fresh'], path: '/', steps: openRestore },
+  { name: 'backup-restore-preview', scenarios: ['fresh'], path: '/', steps: previewRestore },
   {
     name: 'backup-restored',
     scenarios: ['fresh'],
-    path,
+    path: '/',
     async steps(page, t) {
       await previewRestore(page, t);
       await pressButton(page, t('backup.preview.restore'));

@@ -83,8 +83,8 @@ export const backup = {
     title: 'Backup imported',
     restoreTitle: 'Welcome back',
     noTrips: 'No trip was added or replaced.',
-    trips_one: '{{number}} trip is now in your history.',
-    trips_other: '{{number}} trips are now in your history.',
+    trips_one: '{{number}} imported trip is in your history.',
+    trips_other: '{{number}} imported trips are in your history.',
     detectionOff:
       'Automatic detection is off, because this phone needs your permission first. Turn it on in Settings.',
   },
