@@ -13,15 +13,13 @@ const LONG_RIDER_NAMES = [
 
 /** Turns the newest trips into detected ones that nobody has reviewed, and returns them. */
 function markNewestTripsForReview({ trips }: Storage, tripCount: number): Trip[] {
-  const unreviewedTrips = trips
-    .getNewestTrips(tripCount)
-    .map((trip): Trip => ({
-      ...trip,
-      source: 'auto',
-      needsReview: true,
-      riderCount: 1,
-      riderIds: [],
-    }));
+  const unreviewedTrips = trips.getNewestTrips(tripCount).map((trip): Trip => ({
+    ...trip,
+    source: 'auto',
+    needsReview: true,
+    riderCount: 1,
+    riderIds: [],
+  }));
   unreviewedTrips.forEach(trips.saveTrip);
   return unreviewedTrips;
 }
@@ -72,7 +70,7 @@ export const HISTORY_SCENARIOS = {
   },
   extremeHistory: {
     label: 'Long names, high costs, a missing price',
-    prepare({ ports, services, storage }) {
+    prepare({ ports, services }) {
       const nowMs = ports.clock.getTimeMs();
       const riderIds = ['anna', 'ben', 'cem', ...LONG_RIDER_NAMES.map(services.riders.addRider)];
       const input = { fuelType: 'e10', consumptionL100: 30, note: null } as const;

@@ -14,7 +14,7 @@ const TOAST_DURATION_MS = 8000;
 export function openSetRidersScreen(trips: Trip[]): void {
   router.navigate({
     pathname: '/set-riders',
-    params: { ids: trips.map(({ id }) => id).join(',') },
+    params: { ids: JSON.stringify(trips.map(({ id }) => id)) },
   });
 }
 

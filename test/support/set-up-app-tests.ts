@@ -2,6 +2,7 @@ import { format } from 'node:util';
 
 // Installs the Gesture Handler, Worklets and Reanimated mocks before any app module loads.
 import 'expo-router/testing-library';
+import '@shopify/flash-list/jestSetup';
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),

@@ -53,7 +53,7 @@ export const states: ScreenshotState[] = [
     path: '/history',
     async steps(page, t) {
       await swipeRow(page, 1);
-      await page.getByRole('button', { name: t('common.delete') }).click();
+      await page.getByRole('button', { name: t('common.delete'), exact: true }).click();
     },
   },
   {

@@ -3,7 +3,7 @@ import type { review as english } from '../en/review';
 export const review: typeof english = {
   title: 'Prüfen',
   intro_one: '{{count}} erkannte Fahrt. Wer war dabei?',
-  intro_other: '{{count}} erkannte Fahrten. Wer war dabei?',
+  intro_other: '{{count, number}} erkannte Fahrten. Wer war dabei?',
   confirm: 'Bestätigen',
   setRiders: 'Mitfahrende',
   notMyCar: 'Nicht mein Auto',
@@ -12,7 +12,7 @@ export const review: typeof english = {
   guests_other: '{{count}} Gästen',
   confirmAll: {
     action: 'Alle bestätigen',
-    title: '{{count}} Fahrten bestätigen?',
+    title: '{{count, number}} Fahrten bestätigen?',
     message: 'Sie bleiben, wie sie sind. Mitfahrende kannst du im Verlauf weiterhin eintragen.',
   },
   merge: {

@@ -1,7 +1,7 @@
 export const review = {
   title: 'Review',
   intro_one: '{{count}} detected trip. Who rode along?',
-  intro_other: '{{count}} detected trips. Who rode along?',
+  intro_other: '{{count, number}} detected trips. Who rode along?',
   confirm: 'Confirm',
   setRiders: 'Set riders',
   notMyCar: 'Not my car',
@@ -10,7 +10,7 @@ export const review = {
   guests_other: '{{count}} guests',
   confirmAll: {
     action: 'Confirm all',
-    title: 'Confirm {{count}} trips?',
+    title: 'Confirm {{count, number}} trips?',
     message: 'They stay as they are. You can still set their riders in History.',
   },
   merge: {

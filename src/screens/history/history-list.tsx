@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { isSameYear } from 'date-fns/isSameYear';
 import { useScrollToTop } from 'expo-router';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../components/theme';
 import type { Trip } from '../../domain/trip';
 import { useDeleteTrips } from '../../hooks/use-delete-trips';
+import { useFormat } from '../../hooks/use-format';
 import { useNow } from '../../hooks/use-now';
 import { useSelectableTripRow } from '../../hooks/use-selectable-trip-row';
 import type { TripSelection } from '../../hooks/use-trip-selection';
@@ -22,6 +24,7 @@ interface HistoryListProps {
 
 export function HistoryList({ trips, selection, onEndReached }: HistoryListProps) {
   const nowMs = useNow();
+  const { formatDate } = useFormat();
   const getRowProps = useSelectableTripRow(selection);
   const deleteTrips = useDeleteTrips();
   const items = useMemo(() => createHistoryItems(trips), [trips]);
@@ -43,6 +46,25 @@ export function HistoryList({ trips, selection, onEndReached }: HistoryListProps
     void deleteTrips([trip]);
   }
 
+  function getHistoryRowProps(trip: Trip) {
+    const rowProps = getRowProps(trip);
+    // The month header names the year, which leaves the row room for the weekday.
+    const title = isSameYear(trip.startedAtMs, nowMs)
+      ? rowProps.title
+      : formatDate(trip.startedAtMs, 'weekdayDayMonth');
+
+    // While a row is open, a tap only closes it. The open row detects its own tap.
+    function onPress() {
+      if (openTripId === null) {
+        rowProps.onPress();
+      } else if (openTripId !== trip.id) {
+        setOpenTripId(null);
+      }
+    }
+
+    return { ...rowProps, title, onPress };
+  }
+
   function renderItem({ item }: { item: HistoryItem }) {
     if (item.type === 'month') {
       return <MonthHeader monthStartMs={item.monthStartMs} nowMs={nowMs} />;
@@ -51,7 +73,7 @@ export function HistoryList({ trips, selection, onEndReached }: HistoryListProps
     return (
       <HistoryRow
         item={item}
-        rowProps={getRowProps(trip)}
+        rowProps={getHistoryRowProps(trip)}
         isOpen={trip.id === openTripId}
         onOpenChange={(isOpen) => changeOpenRow(trip.id, isOpen)}
         onSelect={() => selection.toggleTrip(trip)}

@@ -2,26 +2,21 @@ import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash-2';
-import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionBar } from '../../components/action-bar';
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
 import { IconButton } from '../../components/icon-button';
 import { TabScreen } from '../../components/tab-screen';
 import { spacing } from '../../components/theme';
-import type { Trip } from '../../domain/trip';
-import { useDeleteTrips } from '../../hooks/use-delete-trips';
 import { useServices } from '../../hooks/use-services';
-import { openSetRidersScreen } from '../../hooks/use-set-riders';
 import { useStartTrip } from '../../hooks/use-start-trip';
 import { useTripPages } from '../../hooks/use-trip-pages';
 import { useTripSelection, type TripSelection } from '../../hooks/use-trip-selection';
 import { HistoryList } from './history-list';
+import { SelectionActions } from './selection-actions';
 
 const openTripForm = () => router.navigate('/trip/new');
 
@@ -63,25 +58,6 @@ function HeaderButtons({ selection }: { selection: TripSelection }) {
         onPress={openTripForm}
       />
     </View>
-  );
-}
-
-function SelectionActions({ trips }: { trips: Trip[] }) {
-  const { t } = useTranslation();
-  const deleteTrips = useDeleteTrips();
-  return (
-    <ActionBar
-      isDisabled={trips.length === 0}
-      actions={[
-        { label: t('review.setRiders'), icon: Users, onPress: () => openSetRidersScreen(trips) },
-        {
-          label: t('common.delete'),
-          icon: Trash,
-          isDestructive: true,
-          onPress: () => deleteTrips(trips),
-        },
-      ]}
-    />
   );
 }
 

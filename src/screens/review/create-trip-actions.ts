@@ -3,9 +3,9 @@ import Check from 'lucide-react-native/icons/check';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import Users from 'lucide-react-native/icons/users';
 
-import type { BarAction } from '../../components/action-bar';
 import type { Trip } from '../../domain/trip';
 import { openSetRidersScreen } from '../../hooks/use-set-riders';
+import type { BarAction } from './action-bar';
 import type { ReviewActions } from './use-review-actions';
 
 /** The actions for one card, or for the selected trips. */

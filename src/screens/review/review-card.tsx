@@ -4,7 +4,6 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ActionBar } from '../../components/action-bar';
 import { Button } from '../../components/button';
 import { createThemedStyles, radii, spacing } from '../../components/theme';
 import { TripRow } from '../../components/trip-row';
@@ -13,6 +12,7 @@ import type { Trip } from '../../domain/trip';
 import { useFormat } from '../../hooks/use-format';
 import { useQuery } from '../../hooks/use-query';
 import { useServices } from '../../hooks/use-services';
+import { ActionBar } from './action-bar';
 import { createTripActions } from './create-trip-actions';
 import type { ReviewActions } from './use-review-actions';
 

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActionBar } from '../../components/action-bar';
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
 import { Screen, useBottomPadding } from '../../components/screen';
@@ -17,6 +16,7 @@ import { useSelectableTripRow } from '../../hooks/use-selectable-trip-row';
 import { useServices } from '../../hooks/use-services';
 import { useTripPages } from '../../hooks/use-trip-pages';
 import { useTripSelection } from '../../hooks/use-trip-selection';
+import { ActionBar } from './action-bar';
 import { createTripActions } from './create-trip-actions';
 import { ReviewCard } from './review-card';
 import { useReviewActions } from './use-review-actions';

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
 
 import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
@@ -20,6 +21,13 @@ import { BalanceChanges } from './balance-changes';
 import { TripSummary } from './trip-summary';
 
 const DRIVER_ONLY: RiderSelection = { riderCount: 1, riderIds: [] };
+
+const idsSchema = v.pipe(v.string(), v.parseJson(), v.array(v.string()));
+
+function parseIds(idsJson: string): string[] {
+  const result = v.safeParse(idsSchema, idsJson);
+  return result.success ? result.output : [];
+}
 
 /** Null if the trips differ in their riders. */
 function getSharedSelection([firstTrip, ...otherTrips]: Trip[]): RiderSelection | null {
@@ -62,12 +70,12 @@ function SetRidersForm({ trips }: { trips: Trip[] }) {
   );
 }
 
-/** The route parameter `ids` lists the trips, separated by commas. */
+/** The route parameter `ids` is a JSON array, because an imported id may contain any separator. */
 export function SetRidersScreen() {
   const { ids = '' } = useLocalSearchParams<{ ids?: string }>();
   const { trips: tripService } = useServices();
   const trips = useQuery(
-    (idList) => idList.split(',').flatMap((id) => tripService.getTrip(id) ?? []),
+    (idsJson) => parseIds(idsJson).flatMap((id) => tripService.getTrip(id) ?? []),
     ids,
   );
   return trips.length > 0 ? (

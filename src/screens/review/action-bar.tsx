@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
-import { Text } from './text';
-import { createThemedStyles, spacing, useTheme } from './theme';
-import { Touchable } from './touchable';
+import { Text } from '../../components/text';
+import { createThemedStyles, spacing, useTheme } from '../../components/theme';
+import { Touchable } from '../../components/touchable';
 
 export interface BarAction {
   label: string;
