@@ -68,6 +68,19 @@ module.exports = defineConfig([
     }),
   },
   {
+    files: ['test/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+          message: 'fc.assert returns a promise. Unless it is awaited, the test cannot fail.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/screens/*/*'],
     rules: restrictImports({
       regex: '^\\.\\./[^.]|/screens/',

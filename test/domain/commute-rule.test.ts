@@ -88,7 +88,7 @@ describe('createRuleDraft', () => {
       riderIds: fc.constant(['anna']),
     });
 
-    fc.assert(
+    return fc.assert(
       fc.property(departures, (departure) => {
         const rule = buildRule(createRuleDraft(departure));
 

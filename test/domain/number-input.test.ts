@@ -57,7 +57,7 @@ test.each([
 test('any text gives a distance in range or an error that has a message', () => {
   const numberLikeText = fc.string({ unit: fc.constantFrom(...'0123456789.,- ekm€') });
 
-  fc.assert(
+  return fc.assert(
     fc.property(fc.oneof(numberLikeText, fc.string({ unit: 'binary' })), (text) => {
       const { value, error } = parseNumberInput('distance', text);
 

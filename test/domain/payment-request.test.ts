@@ -78,7 +78,7 @@ describe('the GiroCode', () => {
       size: 'max',
     });
 
-    fc.assert(
+    return fc.assert(
       fc.property(text, text, (accountHolder, reference) => {
         const payload = buildPayload({ accountHolder, reference });
 

@@ -24,7 +24,7 @@ test('a rounded share equals the result of exact integer arithmetic', () => {
     riderCount: fc.integer({ min: 1, max: 9 }),
   });
 
-  fc.assert(
+  return fc.assert(
     fc.property(inputs, ({ distanceTenths, consumptionTenths, priceThousandths, riderCount }) => {
       const numerator = BigInt(distanceTenths * consumptionTenths * priceThousandths);
       const denominator = BigInt(100_000 * riderCount);

@@ -92,7 +92,7 @@ describe('mergeTrips', () => {
     const getTotalCost = (input) => calculateTripCost({ ...input, riderCount: 1 }).totalCost;
 
     test('keeps the summed cost', () => {
-      assertProperty((first, second) => {
+      return assertProperty((first, second) => {
         const expectedCost = getTotalCost(first) + getTotalCost(second);
 
         expect(getTotalCost(mergeWith(first, second))).toBeCloseTo(expectedCost, 10);
@@ -100,7 +100,7 @@ describe('mergeTrips', () => {
     });
 
     test('gives a valid trip', () => {
-      assertProperty((first, second) => {
+      return assertProperty((first, second) => {
         expect(findInvalidTripField(mergeWith(first, second))).toBeNull();
       });
     });

@@ -2,8 +2,8 @@ import { addMonths } from 'date-fns/addMonths';
 import * as fc from 'fast-check';
 import { calculateTripCost } from '../../src/domain/cost';
 import { roundToCents } from '../../src/domain/rounding';
+import { createBackupFixture } from '../support/backup-files';
 import { buildTripInput } from '../support/build-trip';
-import { createTestServices } from '../support/create-test-services';
 import { seedTrips } from '../support/seed-trips';
 
 // The months include both changes of daylight saving time.
@@ -25,11 +25,28 @@ const tripInput = fc
   })
   .map(buildTripInput);
 const operation = fc.record({
-  type: fc.constantFrom('add', 'add', 'edit', 'delete', 'deleteAndUndo', 'pay', 'undoPayment'),
+  type: fc.constantFrom(
+    'add',
+    'add',
+    'edit',
+    'merge',
+    'delete',
+    'deleteAndUndo',
+    'pay',
+    'undoPayment',
+  ),
   input: tripInput,
   amountCents: fc.integer({ min: 1, max: 5000 }),
   index: fc.nat(),
 });
+
+/** Adds a trip that starts right after `previousTrip`, and merges it if that is offered. */
+function continueAndMerge({ trips, review }, previousTrip, input) {
+  const id = trips.createTrip({ ...input, startedAtMs: previousTrip.endedAtMs + 1 });
+  if (review.getMergeProposal(id) !== null) {
+    review.mergeWithPreviousTrip(id);
+  }
+}
 
 function applyOperation({ services, storage }, { type, input, amountCents, index }) {
   const pickId = (rows) => rows[index % rows.length]?.id;
@@ -40,6 +57,7 @@ function applyOperation({ services, storage }, { type, input, amountCents, index
   const operations = {
     add: () => trips.createTrip(input),
     edit: () => tripId && trips.updateTrip(tripId, input),
+    merge: () => tripId && continueAndMerge(services, trips.getTrip(tripId), input),
     delete: () => tripId && tripDeletion.deleteTrips([tripId]),
     deleteAndUndo: () => tripId && tripDeletion.undoDeletion(tripDeletion.deleteTrips([tripId])),
     pay: () =>
@@ -51,15 +69,15 @@ function applyOperation({ services, storage }, { type, input, amountCents, index
 
 /** Calls `check` with Anna's statements after each of 60 random sequences of operations. */
 function checkProperty(check) {
-  fc.assert(
+  return fc.assert(
     fc.property(fc.array(operation, { maxLength: 50, size: 'max' }), (operations) => {
-      const context = createTestServices();
+      const context = createBackupFixture();
       seedTrips(context.storage, []);
       operations.forEach((entry) => applyOperation(context, entry));
       const { balances } = context.services;
 
-      check({
-        storage: context.storage,
+      return check({
+        ...context,
         balance: balances.getDetailedBalance('anna'),
         statements: MONTH_STARTS.map((startMs) => balances.getStatement('anna', startMs)),
       });
@@ -71,7 +89,7 @@ function checkProperty(check) {
 const sum = (values) => values.reduce((total, value) => total + value, 0);
 
 test('the printed rows of a statement add up to its open amount', () => {
-  checkProperty(({ statements }) => {
+  return checkProperty(({ statements }) => {
     for (const { carriedOverCents, trips, roundingCents, payments, openCents } of statements) {
       const sharesCents = sum(trips.map((trip) => trip.shareCents ?? 0));
       const paidCents = sum(payments.map((payment) => payment.amountCents));
@@ -82,7 +100,7 @@ test('the printed rows of a statement add up to its open amount', () => {
 });
 
 test('the rounding amount is at most half a cent a trip, plus one cent', () => {
-  checkProperty(({ statements }) => {
+  return checkProperty(({ statements }) => {
     for (const { trips, roundingCents } of statements) {
       expect(Math.abs(roundingCents)).toBeLessThanOrEqual(trips.length / 2 + 1);
     }
@@ -90,7 +108,7 @@ test('the rounding amount is at most half a cent a trip, plus one cent', () => {
 });
 
 test("each month's open amount is the next month's carry-over, and the last is the balance", () => {
-  checkProperty(({ statements, balance }) => {
+  return checkProperty(({ statements, balance }) => {
     expect([0, ...statements.map((statement) => statement.openCents)]).toEqual([
       ...statements.map((statement) => statement.carriedOverCents),
       balance.balanceCents,
@@ -99,7 +117,7 @@ test("each month's open amount is the next month's carry-over, and the last is t
 });
 
 test('the balance equals the shares of the visible trips minus the payments', () => {
-  checkProperty(({ storage, balance }) => {
+  return checkProperty(({ storage, balance }) => {
     const trips = storage.trips
       .getNewestTrips(1000)
       .filter((trip) => trip.riderIds.includes('anna'));
@@ -111,7 +129,17 @@ test('the balance equals the shares of the visible trips minus the payments', ()
 });
 
 test('a balance has unpaid trips exactly when it is open', () => {
-  checkProperty(({ balance }) => {
+  return checkProperty(({ balance }) => {
     expect(balance.unpaidTrips !== null).toBe(balance.balanceCents > 0);
+  });
+});
+
+test('every balance survives an export and an import into a new app', () => {
+  return checkProperty(async ({ services, exportBackupText }) => {
+    const newApp = createBackupFixture();
+
+    await newApp.importText(await exportBackupText());
+
+    expect(newApp.services.balances.getBalances()).toEqual(services.balances.getBalances());
   });
 });

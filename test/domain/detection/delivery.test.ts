@@ -85,7 +85,7 @@ describe('gives the result of clean delivery', () => {
       expect(runBatches(shuffled).trips).toEqual(cleanTrips);
     });
 
-    fc.assert(property, { seed: 1, numRuns: 10 });
+    return fc.assert(property, { seed: 1, numRuns: 10 });
   });
 
   test('when the state passes through JSON before every batch', () => {
@@ -151,5 +151,5 @@ test('yields only storable trips for arbitrary events', () => {
     }
   });
 
-  fc.assert(property, { seed: 1, numRuns: 30 });
+  return fc.assert(property, { seed: 1, numRuns: 30 });
 });

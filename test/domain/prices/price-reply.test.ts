@@ -60,7 +60,7 @@ test('any body gives a failure or averages from 0.50 to 5.00', () => {
     fc.string(),
   );
 
-  fc.assert(
+  return fc.assert(
     fc.property(body, (text) => {
       const { failure, averages = {} } = parsePriceReply(text, 10);
       const prices = Object.values(averages).map((average) => average.pricePerLitre);
