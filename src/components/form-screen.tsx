@@ -1,5 +1,5 @@
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -7,6 +7,7 @@ import {
   KeyboardController,
   KeyboardStickyView,
   useKeyboardState,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
 import { IconButton } from './icon-button';
@@ -16,8 +17,13 @@ import { createThemedStyles, spacing } from './theme';
 /** Room below the caret for the field's padding and its error message. */
 const FOCUSED_FIELD_CLEARANCE = 56;
 
+interface FormScreenProps extends ScreenProps {
+  /** For scrolling to an invalid field that cannot take the focus. */
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+}
+
 /** A Screen whose focused field and footer stay above the keyboard. */
-export function FormScreen({ footer, children, ...frameProps }: ScreenProps) {
+export function FormScreen({ footer, children, scrollRef, ...frameProps }: FormScreenProps) {
   const { t } = useTranslation();
   const screenStyles = useScreenStyles();
   const styles = useStyles();
@@ -31,6 +37,7 @@ export function FormScreen({ footer, children, ...frameProps }: ScreenProps) {
   return (
     <ScreenFrame {...frameProps}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight - coveredPadding + FOCUSED_FIELD_CLEARANCE}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"

@@ -34,7 +34,7 @@ function ToastCard({ message, description, action, isError }: ToastCardProps) {
     <View style={styles.card}>
       <HeroTheme>
         {isError && <ErrorIcon />}
-        <View role="alert" style={styles.message}>
+        <View accessible role="alert" style={styles.message}>
           <Text>{message}</Text>
           {description ? (
             <Text variant="caption" tone="secondary" numberOfLines={3}>
