@@ -16,8 +16,8 @@ const MAXIMUM_DECIMAL_COUNT = 6;
 
 export type VehicleForm = ReturnType<typeof useVehicleForm>;
 
-/** Edits a copy of the stored vehicle. `onSubmit` receives valid input only. */
-export function useVehicleForm(onSubmit: (vehicle: VehicleInput) => unknown) {
+/** Edits a copy of the stored vehicle. The caller saves the result of `submitForm`. */
+export function useVehicleForm() {
   const { t } = useTranslation();
   const { nativeUi } = useServices();
   const { formatDecimal } = useFormat();
@@ -35,14 +35,7 @@ export function useVehicleForm(onSubmit: (vehicle: VehicleInput) => unknown) {
     },
     // A backup that is restored during onboarding replaces the stored vehicle.
     enableReinitialize: true,
-    async onSubmit(values) {
-      const { vehicle } = parseVehicleForm(values);
-      if (vehicle === null) {
-        customFieldRef.current?.focus();
-      } else {
-        await onSubmit(vehicle);
-      }
-    },
+    onSubmit: async () => undefined,
   });
   const { values, touched, setFieldValue, setFieldTouched } = formik;
   const { vehicle, error } = parseVehicleForm(values);
@@ -72,11 +65,20 @@ export function useVehicleForm(onSubmit: (vehicle: VehicleInput) => unknown) {
     },
   };
 
+  /** Resolves with the vehicle, or reveals the error and resolves with null. */
+  async function submitForm(): Promise<VehicleInput | null> {
+    await formik.submitForm();
+    if (vehicle === null) {
+      customFieldRef.current?.focus();
+    }
+    return vehicle;
+  }
+
   return {
     /** Null while the custom consumption is invalid. */
     vehicle,
     isDirty: formik.dirty,
-    submitForm: formik.submitForm,
+    submitForm,
     fuelTypeProps,
     consumptionProps,
   };

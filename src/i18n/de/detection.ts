@@ -2,9 +2,9 @@ import type { detection as english } from '../en/detection';
 
 export const detection: typeof english = {
   disclosure:
-    'Fuel Split nutzt deinen Standort, um Fahrten zu erkennen und zu messen – auch wenn die App geschlossen ist oder nicht verwendet wird.',
+    'Fuel Split nutzt deinen Standort, um Fahrten zu erkennen und zu messen, auch wenn die App geschlossen ist oder nicht verwendet wird.',
   needsAttention: 'Es können Fahrten fehlen',
-  staysOff: 'Die Erkennung bleibt vorerst aus',
+  staysOff: 'Erkennung bleibt aus',
   problem: {
     locationServicesOff:
       'Die Ortung ist ausgeschaltet. Schalte sie ein, damit Fahrten erkannt werden.',

@@ -6,11 +6,11 @@ export const onboarding: typeof english = {
   continue: 'Weiter',
   fuelType: {
     title: 'Was tankst du?',
-    message: 'Fuel Split berechnet, was jede Fahrt kostet, und teilt es auf alle im Auto auf.',
+    message: 'Fuel Split berechnet die Spritkosten jeder Fahrt und teilt sie durch alle im Auto.',
     restore: 'Backup wiederherstellen',
   },
   consumption: {
-    title: 'Wie viel verbraucht dein Auto?',
+    title: 'Wie viel verbraucht dein\u00a0Auto?',
     message: 'Ein grober Wert genügt. Du kannst ihn jederzeit in den Einstellungen ändern.',
   },
   detection: {
@@ -23,7 +23,8 @@ export const onboarding: typeof english = {
     },
     prompts: {
       title: 'Gleich fragt dein Handy',
-      message: 'Standort, dann „{{alwaysOption}}“, dann Bewegung und Mitteilungen.',
+      message:
+        'Erlaube den Standort und wähle „{{alwaysOption}}“. Bewegung und Mitteilungen sind freiwillig.',
     },
     battery: {
       title: 'Beim Parken bleibt GPS aus',
@@ -32,13 +33,12 @@ export const onboarding: typeof english = {
     },
   },
   enabled: {
-    title: 'Die Erkennung ist an',
+    title: 'Erkennung ist an',
     message: 'Fahr einfach los. Wenige Minuten nach dem Parken ist die Fahrt gespeichert.',
     finish: 'Los geht’s',
   },
   blocked: {
-    message:
-      'Du kannst Fuel Split trotzdem nutzen und sie später in den Einstellungen einschalten.',
+    message: 'Du kannst sie später in den Einstellungen einschalten. Fuel Split geht auch ohne.',
     finish: 'Ohne Erkennung weiter',
     liveTrip: {
       title: 'Fahrt selbst starten',

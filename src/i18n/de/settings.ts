@@ -5,7 +5,7 @@ export const settings: typeof english = {
     title: 'Fahrterkennung',
     switch: 'Automatisch erkennen',
     status: {
-      on: 'An. GPS startet erst beim Losfahren.',
+      on: 'An. Beim Parken bleibt GPS aus.',
       off: 'Aus. Du startest Fahrten selbst.',
       paused: 'Pausiert bis {{date}}',
       needsAttention: 'Bitte prüfen',
@@ -35,7 +35,7 @@ export const settings: typeof english = {
   prices: {
     title: 'Spritpreise',
     radius: 'Umkreis',
-    radiusHint: 'Aus den offenen Tankstellen darin entsteht dein Durchschnitt.',
+    radiusHint: 'Tankstellen für den Durchschnitt',
     radiusOption: '{{radiusKm}} km',
     manualPrice: 'Eigener Preis',
     manualPriceEntered: '{{price}}, eingetragen am {{date}}',

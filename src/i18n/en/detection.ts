@@ -3,7 +3,7 @@ export const detection = {
   disclosure:
     'Fuel Split uses your location to detect and measure drives, even when the app is closed or not in use.',
   needsAttention: 'Drives may be missed',
-  staysOff: 'Detection stays off for now',
+  staysOff: 'Detection stays off',
   problem: {
     locationServicesOff:
       'Location is switched off on this phone. Switch it on so that drives can be detected.',

@@ -3,7 +3,7 @@ export const onboarding = {
   back: 'Back',
   continue: 'Continue',
   fuelType: {
-    title: 'What does your car run on?',
+    title: 'Which fuel does your\u00a0car\u00a0take?',
     message: 'Fuel Split works out what each trip costs and splits it among everyone on board.',
     restore: 'Restore a backup',
   },
@@ -21,11 +21,12 @@ export const onboarding = {
     },
     prompts: {
       title: 'Your phone asks next',
-      message: 'Location, then “{{alwaysOption}}”, then motion and notifications.',
+      message:
+        'Allow location and choose “{{alwaysOption}}”. Motion and notifications are optional.',
     },
     battery: {
       title: 'GPS is off while you’re parked',
-      ios: 'Your phone wakes the app when you set out.',
+      ios: 'The app wakes up when you set out.',
       android: 'Android shows a permanent notification while detection is on.',
     },
   },

@@ -3,7 +3,7 @@ export const settings = {
     title: 'Trip detection',
     switch: 'Detect trips automatically',
     status: {
-      on: 'On. GPS stays off until you set out.',
+      on: 'On. GPS is off while you’re parked.',
       off: 'Off. You start trips yourself.',
       paused: 'Paused until {{date}}',
       needsAttention: 'Needs attention',
@@ -33,7 +33,7 @@ export const settings = {
   prices: {
     title: 'Fuel prices',
     radius: 'Search radius',
-    radiusHint: 'Open stations this close make up your average.',
+    radiusHint: 'Which stations count for your average',
     radiusOption: '{{radiusKm}} km',
     manualPrice: 'Your own price',
     manualPriceEntered: '{{price}}, entered on {{date}}',

@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { createThemedStyles, radii, useTheme } from '../../components/theme';
@@ -8,8 +8,6 @@ const HEIGHT = 136;
 const ROAD_Y = 108;
 const CAR_X = 182;
 const SIGNAL_RADII = [54, 76, 98];
-/** Below this, the explanation needs the room. */
-const MINIMUM_WINDOW_HEIGHT = 640;
 
 function Buildings() {
   const { colors } = useTheme();
@@ -58,9 +56,6 @@ export function DetectionIllustration() {
   const { colors } = useTheme();
   const styles = useStyles();
 
-  if (useWindowDimensions().height < MINIMUM_WINDOW_HEIGHT) {
-    return null;
-  }
   return (
     <View aria-hidden style={styles.frame}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>

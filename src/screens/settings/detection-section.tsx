@@ -48,7 +48,7 @@ export function DetectionSection() {
             subtitle={statusText}
             value={status.state !== 'off'}
             isDisabled={controls.isSwitching}
-            onChange={controls.setEnabled}
+            onChange={(isEnabled) => void controls.setEnabled(isEnabled)}
           />
           {fix && (
             <View style={styles.banner}>

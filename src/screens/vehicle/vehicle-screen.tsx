@@ -7,7 +7,6 @@ import { FormScreen } from '../../components/form-screen';
 import { FuelTypeOptions } from '../../components/fuel-type-options';
 import { SectionHeader } from '../../components/section-header';
 import { Text } from '../../components/text';
-import type { VehicleInput } from '../../domain/vehicle';
 import { useRunAction } from '../../hooks/use-run-action';
 import { useServices } from '../../hooks/use-services';
 import { useSingleSubmit } from '../../hooks/use-single-submit';
@@ -18,22 +17,26 @@ export function VehicleScreen() {
   const { t } = useTranslation();
   const { settings, nativeUi } = useServices();
   const runAction = useRunAction();
-  const { fuelTypeProps, consumptionProps, isDirty, submitForm } = useVehicleForm(
-    useSingleSubmit((vehicle: VehicleInput) => runAction(() => saveAndLeave(vehicle))),
-  );
+  const { fuelTypeProps, consumptionProps, isDirty, submitForm } = useVehicleForm();
   const allowLeaving = useUnsavedChangesGuard(isDirty);
 
-  function saveAndLeave(vehicle: VehicleInput): void {
-    settings.saveVehicle(vehicle);
-    nativeUi.playHaptic('success');
-    allowLeaving();
-    router.back();
-  }
+  const saveVehicle = useSingleSubmit(async () => {
+    const vehicle = await submitForm();
+    if (vehicle === null) {
+      return false;
+    }
+    return runAction(() => {
+      settings.saveVehicle(vehicle);
+      nativeUi.playHaptic('success');
+      allowLeaving();
+      router.back();
+    });
+  });
 
   return (
     <FormScreen
       title={t('vehicle.title')}
-      footer={<Button label={t('common.save')} onPress={submitForm} />}
+      footer={<Button label={t('common.save')} onPress={saveVehicle} />}
     >
       <Text tone="secondary">{t('vehicle.scope')}</Text>
       <SectionHeader title={t('vehicle.fuelType')} />
