@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ListCard } from '../../components/card';
 import { RowLayout } from '../../components/row-layout';
@@ -24,17 +25,16 @@ function ShareRow({ trip }: { trip: StatementTrip }) {
 
   return (
     <Touchable
-      label={joinLabels(date, details, share)}
+      label={joinLabels(date, share, details)}
       onPress={() => router.push(`/trip/${encodeURIComponent(trip.tripId)}`)}
     >
-      <RowLayout
-        values={
+      <RowLayout>
+        <View style={styles.firstLine}>
+          <Text>{date}</Text>
           <Text weight="semibold" tone={trip.shareCents === null ? 'warning' : 'default'} isTabular>
             {share}
           </Text>
-        }
-      >
-        <Text>{date}</Text>
+        </View>
         <Text variant="caption" tone="secondary">
           {details}
         </Text>
@@ -68,3 +68,7 @@ export function ShareList({ statement }: { statement: Statement }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  firstLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+});
