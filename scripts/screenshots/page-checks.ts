@@ -31,6 +31,20 @@ export function findHorizontalOverflow(page: Page): Promise<string[]> {
   });
 }
 
+/** Whether a scroll view cuts off the top or the bottom of the element at `selector`. */
+function isPartlyScrolledOut(page: Page, selector: string): Promise<boolean> {
+  return page.locator(selector).evaluate((element) => {
+    const { top, bottom } = element.getBoundingClientRect();
+    for (let node = element.parentElement; node; node = node.parentElement) {
+      if (getComputedStyle(node).overflowY === 'auto') {
+        const viewport = node.getBoundingClientRect();
+        return top < viewport.top || bottom > viewport.bottom;
+      }
+    }
+    return false;
+  });
+}
+
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() =>
@@ -40,9 +54,17 @@ export async function findAccessibilityViolations(page: Page): Promise<string[]>
       rules: { 'scrollable-region-focusable': { enabled: false } },
     }),
   );
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) =>
-      nodes.map((node) => `axe ${id}: ${node.failureSummary} ${node.html.slice(0, 200)}`),
-    );
+  const problems: string[] = [];
+  for (const { id, impact, nodes } of violations) {
+    for (const node of impact === 'serious' || impact === 'critical' ? nodes : []) {
+      // axe joins the lines of a cut-off row that remain visible, and misses that text in its name.
+      const isFalsePositive =
+        id === 'label-content-name-mismatch' &&
+        (await isPartlyScrolledOut(page, node.target.join(' ')));
+      if (!isFalsePositive) {
+        problems.push(`axe ${id}: ${node.failureSummary} ${node.html.slice(0, 200)}`);
+      }
+    }
+  }
+  return problems;
 }

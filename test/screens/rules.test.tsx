@@ -42,7 +42,7 @@ describe('the list', () => {
   ])('describes a rule for the weekdays %j', async (weekdays, expectedText) => {
     await renderRules({ rules: [buildRule({ weekdays })] });
 
-    const name = `${expectedText} · 07:00–08:30, about 23.4 km · Anna`;
+    const name = `${expectedText}, 07:00–08:30 · about 23.4 km Anna`;
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 
@@ -84,7 +84,7 @@ describe('the editor', () => {
     await app.fillField('Approximate distance', '31,5');
     await app.pressButton('Save rule');
 
-    const name = 'Mon–Thu · 16:30–18:15, about 31.5 km · Ben';
+    const name = 'Mon–Thu, 16:30–18:15 · about 31.5 km Ben';
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
   });
 

@@ -2,8 +2,9 @@ import type { review as english } from '../en/review';
 
 export const review: typeof english = {
   title: 'Prüfen',
-  intro_one: '{{count}} erkannte Fahrt. Wer war dabei?',
-  intro_other: '{{count, number}} erkannte Fahrten. Wer war dabei?',
+  tripCount_one: '{{count}} erkannte Fahrt',
+  tripCount_other: '{{count, number}} erkannte Fahrten',
+  question: 'Wer war dabei?',
   confirm: 'Bestätigen',
   setRiders: 'Mitfahrende',
   notMyCar: 'Nicht mein Auto',
@@ -16,10 +17,10 @@ export const review: typeof english = {
     message: 'Sie bleiben, wie sie sind. Mitfahrende kannst du im Verlauf weiterhin eintragen.',
   },
   merge: {
-    action: 'Mit voriger Fahrt verbinden',
+    action: 'Mit voriger verbinden',
     title: 'Zu einer Fahrt verbinden?',
     message:
-      'Diese Fahrt wird an die vorige angehängt ({{previousTrip}}). Zusammen: {{mergedTrip}}. Das lässt sich nicht rückgängig machen.',
+      'Diese Fahrt wird an die vorige angehängt ({{previousTrip}}). Das lässt sich nicht rückgängig machen.\n\nZusammen: {{mergedTrip}}',
     confirm: 'Verbinden',
     done: 'Fahrten verbunden',
   },
@@ -31,7 +32,7 @@ export const review: typeof english = {
   riders: {
     balanceChanges: 'So ändern sich die Salden',
     mixed: 'Diese Fahrten haben verschiedene Mitfahrende. Nach dem Speichern haben alle dieselben.',
-    saved: 'Mitfahrende gespeichert',
+    saved: 'Gespeichert',
     createRule: 'Regel anlegen',
   },
 };

@@ -1,7 +1,8 @@
 export const review = {
   title: 'Review',
-  intro_one: '{{count}} detected trip. Who rode along?',
-  intro_other: '{{count, number}} detected trips. Who rode along?',
+  tripCount_one: '{{count}} detected trip',
+  tripCount_other: '{{count, number}} detected trips',
+  question: 'Who rode along?',
   confirm: 'Confirm',
   setRiders: 'Set riders',
   notMyCar: 'Not my car',
@@ -17,7 +18,7 @@ export const review = {
     action: 'Merge with previous trip',
     title: 'Merge into one trip?',
     message:
-      'This trip is added to the one before it ({{previousTrip}}). Together: {{mergedTrip}}. This can’t be undone.',
+      'This trip is added to the one before it ({{previousTrip}}). This can’t be undone.\n\nTogether: {{mergedTrip}}',
     confirm: 'Merge',
     done: 'Trips merged',
   },

@@ -2,11 +2,40 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { createThemedStyles, useTheme } from '../../components/theme';
 import { Touchable } from '../../components/touchable';
 
-const ACTION_WIDTH = 72;
+const ACTION_WIDTH = 64;
+
+interface DeleteActionProps {
+  translation: SharedValue<number>;
+  isOpen: boolean;
+  onPress: () => void;
+}
+
+function DeleteAction({ translation, isOpen, onPress }: DeleteActionProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  // Behind a closed row, the red would show in the antialiasing of the card's corners.
+  const visibility = useAnimatedStyle(() => ({ opacity: translation.get() < 0 ? 1 : 0 }));
+
+  return (
+    <Animated.View style={visibility}>
+      <Touchable
+        label={t('common.delete')}
+        aria-hidden={!isOpen}
+        tabIndex={isOpen ? 0 : -1}
+        onPress={onPress}
+        style={styles.action}
+      >
+        <Trash size={22} color={colors.onDanger} />
+      </Touchable>
+    </Animated.View>
+  );
+}
 
 interface SwipeToDeleteProps {
   /** The list decides which row is open, so a row that it recycles for another item closes. */
@@ -19,9 +48,7 @@ interface SwipeToDeleteProps {
 
 export function SwipeToDelete(props: SwipeToDeleteProps) {
   const { isOpen, isEnabled, onOpenChange, onDelete, children } = props;
-  const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   useLayoutEffect(() => {
@@ -43,16 +70,8 @@ export function SwipeToDelete(props: SwipeToDeleteProps) {
       childrenContainerStyle={styles.content}
       onSwipeableWillOpen={() => onOpenChange(true)}
       onSwipeableWillClose={() => onOpenChange(false)}
-      renderRightActions={() => (
-        <Touchable
-          label={t('common.delete')}
-          aria-hidden={!isOpen}
-          tabIndex={isOpen ? 0 : -1}
-          onPress={deleteItem}
-          style={styles.action}
-        >
-          <Trash size={22} color={colors.onDanger} />
-        </Touchable>
+      renderRightActions={(_progress, translation) => (
+        <DeleteAction translation={translation} isOpen={isOpen} onPress={deleteItem} />
       )}
     >
       {children}
@@ -63,6 +82,7 @@ export function SwipeToDelete(props: SwipeToDeleteProps) {
 const useStyles = createThemedStyles((colors) => ({
   content: { backgroundColor: colors.surface },
   action: {
+    flex: 1,
     width: ACTION_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',

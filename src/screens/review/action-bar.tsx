@@ -17,7 +17,7 @@ interface ActionBarProps {
   isDisabled?: boolean;
 }
 
-/** Equally wide actions, each with its icon above its label. */
+/** A row of actions, each with its icon above its label. */
 export function ActionBar({ actions, isDisabled }: ActionBarProps) {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -59,5 +59,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  action: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 10 },
+  action: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingVertical: 10 },
 }));

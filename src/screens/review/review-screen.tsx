@@ -44,9 +44,14 @@ function ListHeader({ onConfirmAll }: { onConfirmAll?: () => void }) {
   const reviewCount = useQuery(useServices().review.getReviewCount);
   return (
     <View style={styles.listHeader}>
-      <Text variant="label" tone="secondary" style={styles.intro}>
-        {t('review.intro', { count: reviewCount })}
-      </Text>
+      <View style={styles.intro}>
+        <Text variant="label" weight="semibold">
+          {t('review.tripCount', { count: reviewCount })}
+        </Text>
+        <Text variant="caption" tone="secondary">
+          {t('review.question')}
+        </Text>
+      </View>
       {onConfirmAll && reviewCount > 1 && (
         <TextButton label={t('review.confirmAll.action')} onPress={onConfirmAll} />
       )}
@@ -81,7 +86,7 @@ export function ReviewScreen() {
       }
       headerRight={
         <TextButton
-          label={isSelecting ? t('common.cancel') : t('history.selection.select')}
+          label={isSelecting ? t('common.done') : t('history.selection.select')}
           onPress={isSelecting ? selection.end : selection.start}
         />
       }
@@ -118,7 +123,7 @@ const useStyles = createThemedStyles((colors) => ({
   listHeader: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.lg,
+    gap: spacing.sm,
     minHeight: MIN_TARGET_SIZE,
     marginBottom: spacing.sm,
   },

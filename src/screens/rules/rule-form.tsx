@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import { useFormik } from 'formik';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '../../components/button';
 import { Columns } from '../../components/columns';
@@ -9,7 +11,7 @@ import { FieldMessage } from '../../components/field-message';
 import { FormScreen } from '../../components/form-screen';
 import { RiderPicker } from '../../components/rider-picker';
 import { SectionHeader } from '../../components/section-header';
-import { TextField } from '../../components/text-field';
+import { TextField, type TextFieldHandle } from '../../components/text-field';
 import { getDistanceToleranceKm } from '../../domain/commute-rule';
 import { toRuleInput, validateRuleForm, type RuleFormValues } from '../../domain/commute-rule-form';
 import { parseNumberInput } from '../../domain/number-input';
@@ -69,11 +71,24 @@ export function RuleForm({ initialValues, ruleId }: RuleFormProps) {
   const toleranceHint = useToleranceHint(values.distance);
   const errors = validateRuleForm(values);
   const hasSubmitted = submitCount > 0;
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const distanceFieldRef = useRef<TextFieldHandle>(null);
+
+  /** On a small screen, the first invalid field may be out of view. */
+  function submitAndRevealError() {
+    if (errors.riderIds || errors.weekdays) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    } else if (errors.distance) {
+      distanceFieldRef.current?.focus();
+    }
+    void submitForm();
+  }
 
   return (
     <FormScreen
       title={ruleId === undefined ? t('rules.editor.newTitle') : t('rules.editor.editTitle')}
-      footer={<Button label={t('rules.editor.save')} onPress={submitForm} />}
+      footer={<Button label={t('rules.editor.save')} onPress={submitAndRevealError} />}
+      scrollRef={scrollRef}
     >
       <SectionHeader title={t('rules.editor.riders')} />
       <View>
@@ -101,6 +116,7 @@ export function RuleForm({ initialValues, ruleId }: RuleFormProps) {
         />
       </Columns>
       <TextField
+        ref={distanceFieldRef}
         label={t('rules.editor.distance')}
         value={values.distance}
         onChangeText={(text) => setFieldValue('distance', text)}

@@ -30,8 +30,8 @@ function RuleRow({ rule, riders }: { rule: CommuteRule; riders: Rider[] }) {
   return (
     <ListRow
       leading={<IconTile icon={CalendarClock} tone={hasRiders ? 'accent' : 'warning'} />}
-      title={`${formatWeekdays(rule.weekdays)} · ${timeWindow}`}
-      subtitle={`${distance} · ${names}`}
+      title={formatWeekdays(rule.weekdays)}
+      subtitle={`${timeWindow} · ${distance}\n${names}`}
       hasChevron
       onPress={() => router.navigate({ pathname: '/rules/[id]', params: { id: rule.id } })}
     />

@@ -4,11 +4,13 @@ import { FieldMessage } from '../../components/field-message';
 import { Text } from '../../components/text';
 import { createThemedStyles, radii } from '../../components/theme';
 import { Touchable } from '../../components/touchable';
-import { WEEKDAYS } from '../../domain/commute-rule';
+import { WORKING_WEEKDAYS } from '../../domain/commute-rule';
 import { useServices } from '../../hooks/use-services';
 import { useRuleFormat } from './use-rule-format';
 
 const CHIP_SIZE = 40;
+/** Where seven targets do not fit, the weekend wraps to a second line, in the same columns. */
+const WEEKDAY_GROUPS = [WORKING_WEEKDAYS, [6, 7]];
 
 interface WeekdayPickerProps {
   weekdays: number[];
@@ -31,33 +33,42 @@ export function WeekdayPicker({ weekdays, onChange, error }: WeekdayPickerProps)
     );
   }
 
+  function renderChip(weekday: number) {
+    const isSelected = weekdays.includes(weekday);
+    return (
+      <Touchable
+        key={weekday}
+        role="checkbox"
+        aria-checked={isSelected}
+        label={formatWeekday(weekday, 'weekday')}
+        onPress={() => toggleWeekday(weekday)}
+        style={styles.target}
+      >
+        <View style={[styles.chip, isSelected && styles.selectedChip]}>
+          <Text
+            variant="caption"
+            weight={isSelected ? 'semibold' : 'medium'}
+            tone={isSelected ? 'onAccent' : 'default'}
+            maxFontSizeMultiplier={1.2}
+          >
+            {formatWeekday(weekday, 'shortWeekday')}
+          </Text>
+        </View>
+      </Touchable>
+    );
+  }
+
   return (
     <View>
       <View style={styles.card}>
-        {WEEKDAYS.map((weekday) => {
-          const isSelected = weekdays.includes(weekday);
-          return (
-            <Touchable
-              key={weekday}
-              role="checkbox"
-              aria-checked={isSelected}
-              label={formatWeekday(weekday, 'weekday')}
-              onPress={() => toggleWeekday(weekday)}
-              style={styles.target}
-            >
-              <View style={[styles.chip, isSelected && styles.selectedChip]}>
-                <Text
-                  variant="caption"
-                  weight={isSelected ? 'semibold' : 'medium'}
-                  tone={isSelected ? 'onAccent' : 'default'}
-                  maxFontSizeMultiplier={1.2}
-                >
-                  {formatWeekday(weekday, 'shortWeekday')}
-                </Text>
-              </View>
-            </Touchable>
-          );
-        })}
+        {WEEKDAY_GROUPS.map((group) => (
+          <View
+            key={group[0]}
+            style={[styles.group, { flexGrow: group.length, maxWidth: `${group.length * 20}%` }]}
+          >
+            {group.map(renderChip)}
+          </View>
+        ))}
       </View>
       <FieldMessage error={error} />
     </View>
@@ -73,8 +84,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  // Where seven targets do not fit, the weekend wraps to a second line.
-  target: { flexGrow: 1, maxWidth: '20%', alignItems: 'center', justifyContent: 'center' },
+  group: { flexDirection: 'row' },
+  target: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   chip: {
     width: CHIP_SIZE,
     height: CHIP_SIZE,
