@@ -39,8 +39,8 @@ export const RECORDING_SCENARIOS = {
   },
   liveTrip: { label: 'Live trip running', prepare: (context) => recordDrive(context, COMMUTE) },
   longLiveTrip: {
-    label: 'Live trip of 1,240 km',
-    prepare: (context) => recordDrive(context, { distanceKm: 1240, speedKmh: 120 }),
+    label: 'Live trip of over an hour',
+    prepare: (context) => recordDrive(context, { distanceKm: 148, speedKmh: 125 }),
   },
   lostSignal: {
     label: 'Live trip in a tunnel',

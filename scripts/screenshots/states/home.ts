@@ -2,6 +2,9 @@ import type { ScenarioName } from '../../../dev/scenarios/scenarios';
 import type { ScreenshotState } from '../screenshot-state';
 
 const HOME_SCENARIOS: Record<string, ScenarioName[]> = {
+  fresh: ['sample', 'detectionOn'],
+  'detection-paused': ['sample', 'detectionPaused'],
+  'detection-needs-attention': ['sample', 'detectionOn', 'locationWhileUsing'],
   'no-trips': ['empty'],
   loading: ['empty', 'unresponsive'],
   offline: ['sample', 'cachedPrice', 'offline'],

@@ -62,5 +62,5 @@ export const home: typeof english = {
     allowLocation: 'Standort erlauben',
     checkLocation: 'Ortung prüfen',
   },
-  backupReminder: { title: 'Sichere deine Fahrten', message: 'Sie liegen nur auf diesem Handy.' },
+  backupReminder: { title: 'Fahrten sichern', message: 'Sie liegen nur auf diesem Handy.' },
 };

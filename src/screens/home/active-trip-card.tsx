@@ -14,50 +14,75 @@ import { useFormat } from '../../hooks/use-format';
 import { useLiveFigures } from '../../hooks/use-live-figures';
 import { useStoreValue } from '../../hooks/use-store-value';
 
+interface CardContent {
+  tone: 'onAccent' | 'warning';
+  title: string;
+  amount?: string;
+  amountCaption?: string;
+}
+
+function useCardContent(trip: Trip, distanceKm: number): CardContent {
+  const { t } = useTranslation();
+  const { formatCurrency } = useFormat();
+  const problem = useStoreValue('activeTripProblem');
+
+  if (problem !== null) {
+    return { tone: 'warning', title: t('home.activeTrip.notRecording') };
+  }
+  const title = t(trip.source === 'auto' ? 'home.activeTrip.auto' : 'home.activeTrip.live');
+  const cost = calculateTripCost({ ...trip, distanceKm });
+  if (cost === null) {
+    return { tone: 'onAccent', title, amountCaption: t('common.priceNeeded') };
+  }
+  return {
+    tone: 'onAccent',
+    title,
+    amount: formatCurrency(cost.perPersonCost),
+    amountCaption: trip.riderCount > 1 ? t('home.activeTrip.each') : undefined,
+  };
+}
+
 /** The only part of Home that a location batch re-renders. */
 export function ActiveTripCard({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatCurrency, formatDate, formatDistance } = useFormat();
+  const { formatDate, formatDistance } = useFormat();
   const { distanceKm, startedAtMs } = useLiveFigures(trip);
-  const hasProblem = useStoreValue('activeTripProblem') !== null;
-  const cost = calculateTripCost({ ...trip, distanceKm });
-
-  const runningKey = trip.source === 'auto' ? 'auto' : 'live';
-  const title = t(`home.activeTrip.${hasProblem ? 'notRecording' : runningKey}`);
+  const { tone, title, amount, amountCaption } = useCardContent(trip, distanceKm);
+  const isWarning = tone === 'warning';
   const progress = t('home.activeTrip.progress', {
     distance: formatDistance(distanceKm),
     time: formatDate(startedAtMs, 'time'),
   });
-  const amount = cost ? formatCurrency(cost.perPersonCost) : t('common.priceNeeded');
-  const amountCaption = cost && trip.riderCount > 1 ? t('home.activeTrip.each') : undefined;
 
   return (
     <Touchable
       label={joinLabels(title, progress, amount, amountCaption)}
       onPress={() => router.push('/active-trip')}
-      style={[styles.card, { backgroundColor: colors.accent }]}
+      style={[styles.card, { backgroundColor: isWarning ? colors.warningMuted : colors.accent }]}
     >
       <RowLayout
-        leading={hasProblem && <TriangleAlert size={20} color={colors.onAccent} />}
+        leading={isWarning && <TriangleAlert size={20} color={colors.warning} />}
         values={
           <>
-            <Text variant={cost ? 'amount' : 'label'} tone="onAccent" isTabular>
-              {amount}
-            </Text>
+            {amount && (
+              <Text variant="amount" tone={tone} isTabular>
+                {amount}
+              </Text>
+            )}
             {amountCaption && (
-              <Text variant="caption" tone="onAccent">
+              <Text variant="caption" tone={tone}>
                 {amountCaption}
               </Text>
             )}
           </>
         }
-        trailing={<ChevronRight size={20} color={colors.onAccent} />}
+        trailing={<ChevronRight size={20} color={colors[tone]} />}
       >
-        <Text variant="heading" tone="onAccent">
+        <Text variant="heading" tone={tone}>
           {title}
         </Text>
-        <Text variant="caption" tone="onAccent" isTabular>
+        <Text variant="caption" tone={tone} isTabular>
           {progress}
         </Text>
       </RowLayout>

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Pause from 'lucide-react-native/icons/pause';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +9,7 @@ import { useStoreValue } from '../../hooks/use-store-value';
 const PILL_STYLES = {
   on: { tone: 'accent', hasDot: true },
   off: { tone: 'neutral' },
-  paused: { tone: 'neutral', icon: Pause },
+  paused: { tone: 'neutral' },
   needsAttention: { tone: 'warning', icon: TriangleAlert },
 } as const;
 

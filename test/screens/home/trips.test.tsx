@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { seedSampleData } from '../../../dev/sample-data';
+import { DAY_MS } from '../../../src/domain/durations';
 import { renderAppWithCar, renderLiveTrip } from '../../support/render-recording';
 
 function renderWithTrips(tripCount) {
@@ -32,6 +33,14 @@ describe('recent trips', () => {
     await app.pressButton(/^Today, 07:42/);
 
     expect(app.getPathname()).toBe('/trip/sample-0');
+  });
+
+  test('call a trip of today "Yesterday" on the next day', async () => {
+    const app = await renderWithTrips(1);
+
+    await app.advanceTime(DAY_MS);
+
+    expect(screen.getByText('Yesterday, 07:42')).toBeOnTheScreen();
   });
 
   test('lead to History', async () => {
