@@ -1,4 +1,5 @@
 import { act, renderRouter, screen, userEvent } from 'expo-router/testing-library';
+import { toast } from 'sonner-native';
 
 import { AppProviders } from '../../src/app-providers';
 import { createServices } from '../../src/services/create-services';
@@ -19,6 +20,8 @@ interface RenderAppOptions {
 /** Renders the real routes, translations, services and SQL. Only the ports are fakes. */
 export async function renderApp(options: RenderAppOptions = {}) {
   const { path = '/', language = 'en', isOnboarded = true, prepare, routes = {} } = options;
+  // sonner-native keeps its toasts in module state, which outlives a test.
+  toast.dismiss();
   const testServices = createTestServices({ language });
   const { ports, storage } = testServices;
   testServices.services.settings.updateSettings({ onboardingDone: isOnboarded });
