@@ -33,8 +33,6 @@ export function useVehicleForm() {
           ? formatDecimal(consumptionL100, 1, MAXIMUM_DECIMAL_COUNT)
           : '',
     },
-    // A backup that is restored during onboarding replaces the stored vehicle.
-    enableReinitialize: true,
     onSubmit: async () => undefined,
   });
   const { values, touched, setFieldValue, setFieldTouched } = formik;
