@@ -59,6 +59,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surfaceMuted,
   },
-  selected: { paddingLeft: 10, backgroundColor: colors.selected },
+  selected: { paddingLeft: 10, paddingRight: spacing.md, backgroundColor: colors.selected },
   label: { flexShrink: 1 },
 }));
