@@ -50,7 +50,7 @@ describe('"Stop" at 0 km', () => {
   }
 
   test('can discard the trip', async () => {
-    const app = await renderWithAnswer('Discard trip');
+    await renderWithAnswer('Discard trip');
 
     expect(await screen.findByText('Trip discarded')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Start trip' })).toBeOnTheScreen();
