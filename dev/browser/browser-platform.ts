@@ -5,6 +5,7 @@ import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 import type { DevPlatform } from '../dev-platform';
 import { browserFilePicker, browserShareSheet } from './browser-files';
 import { browserNativeUi } from './browser-native-ui';
+import { keepCoveredScreensLaidOut } from './covered-screens';
 import { ModalHost } from './modal-host';
 import { createSqlJsDatabase } from './sql-js-database';
 import { buildOptionsUrl, parseUrlOptions } from './url-options';
@@ -24,6 +25,7 @@ function saveDatabaseFile(connection: SqlJsDatabase): void {
 
 export async function createPlatform(): Promise<DevPlatform> {
   const sqlJs = await initSqlJs({ locateFile: () => wasmUrl });
+  keepCoveredScreensLaidOut();
 
   return {
     initialOptions: parseUrlOptions(new URLSearchParams(window.location.search)),

@@ -25,7 +25,8 @@ export function findHorizontalOverflow(page: Page): Promise<string[]> {
           const { transform, overflowX } = getComputedStyle(node);
           isShifted ||= new DOMMatrix(transform).m41 !== 0 || overflowX === 'auto';
         }
-        return width > 0 && (isWiderThanBox || (isOutside && !isShifted));
+        const isVisible = width > 0 && element.checkVisibility({ visibilityProperty: true });
+        return isVisible && (isWiderThanBox || (isOutside && !isShifted));
       })
       .map((element) => `horizontal overflow: "${element.textContent?.slice(0, 60)}"`);
   });
