@@ -40,8 +40,15 @@ const barrelImports = ['lucide-react-native', 'date-fns', '@expo-google-fonts/in
   }),
 );
 
+const focusEffectImport = {
+  name: 'expo-router',
+  importNames: ['useFocusEffect'],
+  message: 'Use useEffectWhileFocused, which also runs on a screen that a guard reveals.',
+};
+
 function restrictImports(...patterns) {
-  return { 'no-restricted-imports': ['error', { paths: barrelImports, patterns }] };
+  const paths = [...barrelImports, focusEffectImport];
+  return { 'no-restricted-imports': ['error', { paths, patterns }] };
 }
 
 module.exports = defineConfig([

@@ -1,5 +1,5 @@
 // A notice has "(c)", "©", a year or a capitalised holder; a wrapped line of the terms has none.
-const COPYRIGHT_LINE_PATTERN = /^(Copyright|COPYRIGHT):? (\([cC]\)|©|\d{4}|[A-Z][a-z])/;
+const COPYRIGHT_LINE_PATTERN = /^(Copyright|COPYRIGHT):? (\([cC]\)|©|\d{4}|(?!Holder)[A-Z][a-z])/;
 const TITLE_PATTERN = /^\(?(The )?(MIT|ISC) Licen[cs]e( \(MIT\))?\)?:?$/i;
 
 export interface ParsedLicense {

@@ -1,5 +1,6 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef } from 'react';
+
+import { useEffectWhileFocused } from './use-effect-while-focused';
 
 /**
  * Wraps a `submit` that leaves the screen when it succeeds. Further calls are ignored while it runs
@@ -11,7 +12,7 @@ export function useSingleSubmit<Arguments extends unknown[]>(
 ): (...submitArguments: Arguments) => Promise<void> {
   const isLockedRef = useRef(false);
 
-  useFocusEffect(
+  useEffectWhileFocused(
     useCallback(() => {
       isLockedRef.current = false;
     }, []),

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { calculateTripCost } from '../domain/cost';
+import { HOUR_MS } from '../domain/durations';
 import { getGuestCount, getRiderNames } from '../domain/rider';
 import type { Trip } from '../domain/trip';
 import { useFormat } from './use-format';
+import { useNow } from './use-now';
 import { useQuery } from './use-query';
 import { useServices } from './use-services';
 
@@ -13,6 +15,8 @@ export function useTripRow() {
   const { riders: riderService, clock } = useServices();
   const { formatCurrency, formatDay, formatDayAndTime, formatDistance } = useFormat();
   const riders = useQuery(riderService.getRiders);
+  // Re-renders, so that "Today" becomes "Yesterday" although no data has changed.
+  useNow(HOUR_MS);
 
   function describeRiders(trip: Trip): string | null {
     if (trip.riderIds.length === 0) {

@@ -1,7 +1,7 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { BackHandler } from 'react-native';
 import type { Trip } from '../domain/trip';
+import { useEffectWhileFocused } from './use-effect-while-focused';
 import { useServices } from './use-services';
 
 export type TripSelection = ReturnType<typeof useTripSelection>;
@@ -23,7 +23,7 @@ export function useTripSelection(trips: Trip[]) {
     setVersions(null);
   }
 
-  useFocusEffect(
+  useEffectWhileFocused(
     useCallback(() => {
       if (!isActive) {
         return undefined;

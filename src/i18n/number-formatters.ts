@@ -3,6 +3,7 @@ import { roundToCents, roundToDecimals } from '../domain/rounding';
 import type { Language } from './language';
 
 const LOCALES: Record<Language, string> = { en: 'en-GB', de: 'de-DE' };
+const MINUS_SIGN = '\u2212';
 const NO_BREAK_SPACE = '\u00a0';
 
 export function createNumberFormatters(language: Language, t: TFunction) {
@@ -28,7 +29,8 @@ export function createNumberFormatters(language: Language, t: TFunction) {
   /** "€12.60" or "12,60 €" */
   function formatCents(amountCents: number): string {
     // Adding 0 turns -0 into 0, which Intl would print as "-€0.00".
-    return formatNumber(amountCents / 100 + 0, { style: 'currency', currency: 'EUR' });
+    const text = formatNumber(amountCents / 100 + 0, { style: 'currency', currency: 'EUR' });
+    return text.replace('-', MINUS_SIGN);
   }
 
   return {

@@ -48,12 +48,12 @@ describe('the statement', () => {
       'Mon, 4 Jan · 23.4\u00a0km · €0.72',
       'Tue, 5 Jan · 23.4\u00a0km · €0.72',
       '',
-      'Sat, 9 Jan · Paid · -€24.63',
+      'Sat, 9 Jan · Paid · −€24.63',
       '',
       'Carried over: €24.63',
       '2 trips: €1.44',
       'Rounding: €0.01',
-      'Paid: -€24.63',
+      'Paid: −€24.63',
       'Open: €1.45',
     ]);
   });

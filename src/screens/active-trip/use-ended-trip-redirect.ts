@@ -1,9 +1,10 @@
-import { router, useFocusEffect } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components/toast';
 import type { Trip } from '../../domain/trip';
+import { useEffectWhileFocused } from '../../hooks/use-effect-while-focused';
 import { useServices } from '../../hooks/use-services';
 
 /**
@@ -13,8 +14,10 @@ import { useServices } from '../../hooks/use-services';
 export function useEndedTripRedirect(openedTrip: Trip | null, hasEnded: boolean): void {
   const { t } = useTranslation();
   const { trips } = useServices();
+  // The global `router` throws in the effects of the first render, as on a cold start.
+  const router = useRouter();
 
-  useFocusEffect(
+  useEffectWhileFocused(
     useCallback(() => {
       if (!hasEnded) {
         return;
@@ -27,6 +30,6 @@ export function useEndedTripRedirect(openedTrip: Trip | null, hasEnded: boolean)
         showToast(t(`activeTrip.discarded.${openedTrip.source === 'auto' ? 'auto' : 'live'}`));
       }
       router.back();
-    }, [hasEnded, openedTrip, trips, t]),
+    }, [hasEnded, openedTrip, router, trips, t]),
   );
 }

@@ -5,8 +5,6 @@ import { ListCard } from '../../components/card';
 import { EmptyState } from '../../components/empty-state';
 import { SectionHeader } from '../../components/section-header';
 import { TripRow } from '../../components/trip-row';
-import { HOUR_MS } from '../../domain/durations';
-import { useNow } from '../../hooks/use-now';
 import { useQuery } from '../../hooks/use-query';
 import { useServices } from '../../hooks/use-services';
 import { useTripRow } from '../../hooks/use-trip-row';
@@ -17,8 +15,6 @@ export function RecentTrips() {
   const recentTrips = useQuery(trips.getRecentTrips);
   const activeTrip = useQuery(recording.getActiveTrip);
   const getTripRowProps = useTripRow();
-  // Re-renders, so that "Today" becomes "Yesterday" although no data has changed.
-  useNow(HOUR_MS);
 
   if (recentTrips.length === 0) {
     return (

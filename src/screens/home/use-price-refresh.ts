@@ -1,8 +1,8 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components/toast';
+import { useEffectWhileFocused } from '../../hooks/use-effect-while-focused';
 import { useRunAction } from '../../hooks/use-run-action';
 import { useServices } from '../../hooks/use-services';
 
@@ -16,7 +16,7 @@ export function usePriceRefresh() {
   const runAction = useRunAction();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  useFocusEffect(
+  useEffectWhileFocused(
     useCallback(() => {
       const refreshStalePrices = () => void runAction(prices.refreshStalePrices);
       refreshStalePrices();

@@ -11,15 +11,13 @@ const DECLINED_TOAST_DURATION_MS = 7000;
 /** The root layout replaces onboarding with Home once `completeOnboarding` has succeeded. */
 export function useFinishOnboarding(vehicle: VehicleInput) {
   const { t } = useTranslation();
-  const { detection, settings, prices, nativeUi } = useServices();
+  const { detection, settings, nativeUi } = useServices();
   const runAction = useRunAction();
   const [isBusy, setIsBusy] = useState(false);
 
   function finish(): void {
     settings.completeOnboarding(vehicle);
     nativeUi.playHaptic('success');
-    // expo-router skips `useFocusEffect` on a screen that a guard reveals, so Home does not ask.
-    void runAction(prices.refreshStalePrices);
   }
 
   async function runExclusively(action: () => Promise<void>): Promise<void> {

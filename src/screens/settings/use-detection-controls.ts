@@ -1,10 +1,10 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAlwaysOptionName } from '../../hooks/use-detection-fix';
+import { useEffectWhileFocused } from '../../hooks/use-effect-while-focused';
 import { useRunAction } from '../../hooks/use-run-action';
 import { useServices } from '../../hooks/use-services';
 import { useStoreValue } from '../../hooks/use-store-value';
@@ -21,7 +21,7 @@ export function useDetectionControls() {
   const [isSwitching, setIsSwitching] = useState(false);
 
   // A pause can expire, and another screen can prompt, without a foreground event.
-  useFocusEffect(
+  useEffectWhileFocused(
     useCallback(() => void runAction(detection.refreshStatus), [detection, runAction]),
   );
 

@@ -46,3 +46,9 @@ test('gives a package without a licence file the standard terms of its licence',
 
   expect(texts).toEqual([expect.stringMatching(/^Apache License Version 2.0/)]);
 });
+
+test('a wrapped line of the terms that starts with "Copyright Holder" is no notice', () => {
+  const content = 'Copyright 2020 Inter\n\nunless granted by the\nCopyright Holder. This applies';
+
+  expect(parseLicenseFile(content).copyright).toBe('Copyright 2020 Inter');
+});
