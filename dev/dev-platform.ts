@@ -10,8 +10,8 @@ export interface DevOptions {
   /** Applied in order to an empty database. With none, the stored data is kept. */
   scenarios: ScenarioName[];
   language: Language;
-  /** The time at which the app's clock starts. Defaults to the present. */
-  startTimeMs?: number;
+  /** Stops the app's clock at this time. Without it, the clock runs in real time. */
+  frozenTimeMs?: number;
   insets?: EdgeInsets;
   isPanelHidden?: boolean;
 }

@@ -6,12 +6,12 @@ import { createDriveSimulation } from './drive-simulation';
 import { createFakePorts } from './fakes/create-fake-ports';
 import { SCENARIOS } from './scenarios/scenarios';
 
-/** Runs in real time. A simulated drive also moves it forward with `advanceBy`. */
-function createClockStartingAt(startTimeMs: number) {
-  let offsetMs = startTimeMs - systemClock.getTimeMs();
+/** A simulated drive moves the clock forward with `advanceBy`, also when it is frozen. */
+function createDevClock(frozenTimeMs: number | undefined) {
+  let offsetMs = 0;
   return {
     ...systemClock,
-    getTimeMs: () => systemClock.getTimeMs() + offsetMs,
+    getTimeMs: () => (frozenTimeMs ?? systemClock.getTimeMs()) + offsetMs,
     advanceBy(durationMs: number) {
       offsetMs += durationMs;
     },
@@ -20,12 +20,13 @@ function createClockStartingAt(startTimeMs: number) {
 
 /** Applies the scenarios and returns the `getServices` prop of AppRoot and `simulateDrive`. */
 export async function prepareServices(platform: DevPlatform, options: DevOptions) {
-  const { startTimeMs = systemClock.getTimeMs(), language } = options;
+  const { frozenTimeMs, language } = options;
+  const clock = createDevClock(frozenTimeMs);
   const scenarios = options.scenarios.map((name) => SCENARIOS[name]);
   const database = platform.openDatabase({ isEmpty: scenarios.length > 0 });
   const ports = { ...createFakePorts(database), language, createId };
   const storage = createStorage(ports.database);
-  ports.clock.setTime(startTimeMs);
+  ports.clock.setTime(clock.getTimeMs());
 
   // The fake permissions are not stored, so they are derived from the stored settings.
   const { onboardingDone, autoDetect } = storage.records.get('settings');
@@ -35,8 +36,6 @@ export async function prepareServices(platform: DevPlatform, options: DevOptions
   for (const { prepare } of scenarios) {
     await prepare?.({ ports, storage, services: createServices(ports) });
   }
-
-  const clock = createClockStartingAt(startTimeMs);
 
   function startServices(): Services {
     const services = createServices({

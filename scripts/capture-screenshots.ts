@@ -1,5 +1,6 @@
 // Usage: npm run capture:screenshots -- [NAME_PREFIX...] [--variant NAME] [--url DEV_SERVER_URL]
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
@@ -12,7 +13,7 @@ import { VARIANTS } from './screenshots/variants';
 
 const STATES_DIRECTORY = path.resolve('scripts/screenshots/states');
 const OUTPUT_DIRECTORY = 'screenshots';
-const PARALLEL_PAGE_COUNT = 3;
+const PARALLEL_PAGE_COUNT = Math.min(availableParallelism(), 4);
 
 async function loadStates(namePrefixes: string[]): Promise<ScreenshotState[]> {
   const modules: { states: ScreenshotState[] }[] = await Promise.all(

@@ -8,6 +8,7 @@ import { browserNativeUi } from './browser-native-ui';
 import { keepCoveredScreensLaidOut } from './covered-screens';
 import { ModalHost } from './modal-host';
 import { createSqlJsDatabase } from './sql-js-database';
+import { installStandInKeyboard } from './stand-in-keyboard';
 import { buildOptionsUrl, parseUrlOptions } from './url-options';
 
 const STORAGE_KEY = 'fuel-split-dev-database';
@@ -25,10 +26,14 @@ function saveDatabaseFile(connection: SqlJsDatabase): void {
 
 export async function createPlatform(): Promise<DevPlatform> {
   const sqlJs = await initSqlJs({ locateFile: () => wasmUrl });
+  const urlParameters = new URLSearchParams(window.location.search);
   keepCoveredScreensLaidOut();
+  if (urlParameters.get('keyboard') === 'shown') {
+    installStandInKeyboard();
+  }
 
   return {
-    initialOptions: parseUrlOptions(new URLSearchParams(window.location.search)),
+    initialOptions: parseUrlOptions(urlParameters),
     openDatabase({ isEmpty }) {
       const connection = new sqlJs.Database(isEmpty ? null : loadDatabaseFile());
       window.onpagehide = () => saveDatabaseFile(connection);

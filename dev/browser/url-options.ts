@@ -11,7 +11,7 @@ export function parseUrlOptions(parameters: URLSearchParams): DevOptions {
   return {
     scenarios: readList('scenario').map(parseScenarioName),
     language: languageCode === 'de' ? 'de' : 'en',
-    startTimeMs: now ? Date.parse(now) : undefined,
+    frozenTimeMs: now ? Date.parse(now) : undefined,
     insets: { top, bottom, left: 0, right: 0 },
     isPanelHidden: parameters.get('panel') === 'hidden',
   };

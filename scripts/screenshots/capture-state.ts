@@ -1,14 +1,17 @@
 import type { Browser, BrowserContext, Page } from 'playwright-core';
 
 import { createLocalization } from '../../src/i18n/localization';
-import { findAccessibilityViolations, findHorizontalOverflow } from './page-checks';
+import {
+  findAccessibilityViolations,
+  findHorizontalOverflow,
+  findUnspokenText,
+} from './page-checks';
+import { disableLongTimers, waitUntilIdle } from './page-timing';
 import type { ScreenshotState } from './screenshot-state';
 import type { Variant } from './variants';
 
-const START_TIME = '2027-01-11T09:41:00+01:00';
-const LOAD_TIMEOUT_MS = 180_000;
-const STEP_TIMEOUT_MS = 20_000;
-const ANIMATION_DURATION_MS = 500;
+const FROZEN_TIME = '2027-01-11T09:41:00+01:00';
+const STEP_TIMEOUT_MS = 120_000;
 
 export interface CaptureJob {
   state: ScreenshotState;
@@ -22,8 +25,11 @@ function buildStateUrl({ state, variant, baseUrl }: CaptureJob): string {
   url.searchParams.set('scenario', state.scenarios.join(','));
   url.searchParams.set('language', variant.language);
   url.searchParams.set('insets', `${variant.insets.top},${variant.insets.bottom}`);
-  url.searchParams.set('now', START_TIME);
+  url.searchParams.set('now', FROZEN_TIME);
   url.searchParams.set('panel', 'hidden');
+  if (state.hasKeyboard) {
+    url.searchParams.set('keyboard', 'shown');
+  }
   return url.href;
 }
 
@@ -63,17 +69,22 @@ export async function captureState(browser: Browser, job: CaptureJob): Promise<s
     permissions: ['clipboard-write'],
   });
   await isolateContext(context, job.baseUrl, problems);
+  await disableLongTimers(context);
   const page = await context.newPage();
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
   collectConsoleErrors(page, state, problems);
 
   try {
-    await page.goto(buildStateUrl(job), { timeout: LOAD_TIMEOUT_MS });
+    await page.goto(buildStateUrl(job));
     await page.locator('#root [dir="auto"]').first().waitFor({ state: 'attached' });
-    await state.steps?.(page, createLocalization(variant.language).t);
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await waitUntilIdle(page);
+    if (state.steps) {
+      await state.steps(page, createLocalization(variant.language).t);
+      await waitUntilIdle(page);
+    }
     await page.screenshot({ path: job.outputPath });
     problems.push(...(await findHorizontalOverflow(page)));
+    problems.push(...(await findUnspokenText(page)));
     problems.push(...(await findAccessibilityViolations(page)));
   } catch (error) {
     problems.push(String(error));

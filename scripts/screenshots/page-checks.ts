@@ -32,18 +32,18 @@ export function findHorizontalOverflow(page: Page): Promise<string[]> {
   });
 }
 
-/** Whether a scroll view cuts off the top or the bottom of the element at `selector`. */
-function isPartlyScrolledOut(page: Page, selector: string): Promise<boolean> {
-  return page.locator(selector).evaluate((element) => {
-    const { top, bottom } = element.getBoundingClientRect();
-    for (let node = element.parentElement; node; node = node.parentElement) {
-      if (getComputedStyle(node).overflowY === 'auto') {
-        const viewport = node.getBoundingClientRect();
-        return top < viewport.top || bottom > viewport.bottom;
-      }
-    }
-    return false;
-  });
+/** Reports text in a control that its `aria-label` omits, and that a screen reader thus skips. */
+export function findUnspokenText(page: Page): Promise<string[]> {
+  return page.evaluate(() =>
+    [...document.querySelectorAll<HTMLElement>('[aria-label][tabindex] [dir="auto"]')]
+      .filter((element) => !element.closest('[aria-hidden="true"], input, textarea'))
+      .map((element) => ({
+        text: element.textContent,
+        label: element.closest('[aria-label]')?.ariaLabel ?? '',
+      }))
+      .filter(({ text, label }) => !label.toLowerCase().includes(text.toLowerCase()))
+      .map(({ text, label }) => `unspoken text: "${text}" is not in the label "${label}"`),
+  );
 }
 
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
@@ -51,21 +51,17 @@ export async function findAccessibilityViolations(page: Page): Promise<string[]>
   const { violations } = await page.evaluate(() =>
     window.axe.run({
       resultTypes: ['violations'],
-      // Keyboard scrolling is a browser concern; a phone's screen reader scrolls any scroll view.
-      rules: { 'scrollable-region-focusable': { enabled: false } },
+      rules: {
+        // Keyboard scrolling is a browser concern; a phone's screen reader scrolls any scroll view.
+        'scrollable-region-focusable': { enabled: false },
+        // Counts aria-hidden decoration and drops scrolled-out lines. findUnspokenText replaces it.
+        'label-content-name-mismatch': { enabled: false },
+      },
     }),
   );
-  const problems: string[] = [];
-  for (const { id, impact, nodes } of violations) {
-    for (const node of impact === 'serious' || impact === 'critical' ? nodes : []) {
-      // axe joins the lines of a cut-off row that remain visible, and misses that text in its name.
-      const isFalsePositive =
-        id === 'label-content-name-mismatch' &&
-        (await isPartlyScrolledOut(page, node.target.join(' ')));
-      if (!isFalsePositive) {
-        problems.push(`axe ${id}: ${node.failureSummary} ${node.html.slice(0, 200)}`);
-      }
-    }
-  }
-  return problems;
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map((node) => `axe ${id}: ${node.failureSummary} ${node.html.slice(0, 200)}`),
+    );
 }

@@ -12,6 +12,8 @@ export interface ScreenshotState {
   path: string;
   /** Runs before the capture. `t` translates into the variant's language. */
   steps?: (page: Page, t: TFunction) => Promise<unknown>;
+  /** Shows a stand-in keyboard while a field has the focus. */
+  hasKeyboard?: boolean;
   /** Matches a console error that is part of the state. */
   expectedConsoleError?: RegExp;
 }

@@ -39,11 +39,12 @@ export const states: ScreenshotState[] = [
   { name: 'price-form', scenarios: ['empty', 'superPlus', 'manualPrice'], path: '/price' },
   {
     name: 'price-form-error',
+    hasKeyboard: true,
     scenarios: ['empty', 'offline'],
     path: '/price',
     async steps(page, t) {
       await page.getByLabel(t('manualPrice.label')).fill('176,9');
-      await page.getByRole('button', { name: t('manualPrice.save') }).click();
+      await page.getByLabel(t('manualPrice.label')).press('Enter');
     },
   },
 ];

@@ -1,0 +1,51 @@
+import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
+
+/** About the share of a phone's screen height that its keyboard covers. */
+const KEYBOARD_HEIGHT = '38vh';
+const FOCUSED_FIELD_SELECTOR = ':is(input, textarea):not([type="checkbox"]):focus';
+
+function isFieldFocused(): boolean {
+  return document.querySelector(FOCUSED_FIELD_SELECTOR) !== null;
+}
+
+/** In a browser, react-native-keyboard-controller reports no keyboard and emits no events. */
+function reportFocusAsKeyboard(): void {
+  KeyboardController.isVisible = isFieldFocused;
+  KeyboardController.dismiss = async () =>
+    document.querySelector<HTMLElement>(FOCUSED_FIELD_SELECTOR)?.blur();
+  const emitter = new EventTarget();
+  KeyboardEvents.addListener = (name, listener) => {
+    const notify = () => listener(KeyboardController.state());
+    emitter.addEventListener(name, notify);
+    return { remove: () => emitter.removeEventListener(name, notify) };
+  };
+  document.addEventListener('focusin', () => emitter.dispatchEvent(new Event('keyboardWillShow')));
+  document.addEventListener('focusout', () => emitter.dispatchEvent(new Event('keyboardDidHide')));
+}
+
+/**
+ * While a field has the focus, a grey panel takes the bottom of the viewport and the app gets the
+ * rest. This shows what fits above a keyboard, not how a phone moves it there.
+ */
+export function installStandInKeyboard(): void {
+  const style = document.createElement('style');
+  style.textContent = `
+    body:has(${FOCUSED_FIELD_SELECTOR}) {
+      #root { height: calc(100% - ${KEYBOARD_HEIGHT}); }
+      &::after {
+        content: 'Keyboard';
+        position: fixed;
+        inset: auto 0 0;
+        font: 16px/${KEYBOARD_HEIGHT} sans-serif;
+        text-align: center;
+        color: light-dark(#50545c, #b0b0b5);
+        background: light-dark(#d1d4db, #2b2b2d);
+        color-scheme: light dark;
+      }
+    }`;
+  document.head.append(style);
+  reportFocusAsKeyboard();
+  document.addEventListener('focusin', ({ target }) => {
+    requestAnimationFrame(() => (target as HTMLElement).scrollIntoView({ block: 'center' }));
+  });
+}
