@@ -9,7 +9,11 @@ export const DISTANCE_KM_RANGE: Range = { minimum: Number.MIN_VALUE, maximum: 20
 export const CONSUMPTION_L100_RANGE: Range = { minimum: 2, maximum: 30 };
 export const PRICE_PER_LITRE_RANGE: Range = { minimum: 0.5, maximum: 5 };
 export const RIDER_COUNT_RANGE: Range = { minimum: 1, maximum: 9 };
-export const PAYMENT_EUROS_RANGE: Range = { minimum: 0.01, maximum: 999_999.99 };
+export const PAYMENT_CENTS_RANGE: Range = { minimum: 1, maximum: 99_999_999 };
+export const PAYMENT_EUROS_RANGE: Range = {
+  minimum: PAYMENT_CENTS_RANGE.minimum / 100,
+  maximum: PAYMENT_CENTS_RANGE.maximum / 100,
+};
 
 /** The years 1970 to 9999, which a four-digit ISO 8601 timestamp can hold. */
 export const TIMESTAMP_MS_RANGE: Range = { minimum: 0, maximum: Date.UTC(10_000, 0, 1) - 1 };

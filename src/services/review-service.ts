@@ -81,7 +81,7 @@ export function createReviewService({ trips, riders, history, commit }: Storage,
       }
       commit(() => {
         trips.saveTrip(proposal.mergedTrip);
-        trips.deleteTrip(id);
+        trips.deleteMergedTrip(id, proposal.mergedTrip.id);
       });
     },
   };

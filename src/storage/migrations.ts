@@ -21,7 +21,8 @@ const MIGRATIONS = [
     source TEXT NOT NULL,
     status TEXT NOT NULL,
     needs_review INTEGER NOT NULL,
-    note TEXT,
+    -- JSON, because expo-sqlite ends text at a NUL and UTF-8 cannot hold an unpaired surrogate.
+    note_json TEXT NOT NULL,
     created_at_ms INTEGER NOT NULL,
     updated_at_ms INTEGER NOT NULL,
     -- Set while a deletion can still be undone.
@@ -35,6 +36,13 @@ const MIGRATIONS = [
   CREATE UNIQUE INDEX single_recording_trip ON trips (status) WHERE status = 'recording';
   CREATE VIEW visible_trips AS
     SELECT * FROM trips WHERE status = 'completed' AND deletion_id IS NULL;
+
+  -- The ids of merged trips. An older backup still has them, and must not add them a second time.
+  CREATE TABLE merged_trips (
+    id TEXT PRIMARY KEY,
+    target_trip_id TEXT NOT NULL REFERENCES trips ON DELETE CASCADE
+  ) STRICT;
+  CREATE INDEX merged_trips_by_target ON merged_trips (target_trip_id);
 
   -- One row, which each location batch replaces. It does not exist while nothing is recorded.
   CREATE TABLE detector_state (

@@ -5,7 +5,7 @@ import { queryTrips, toColumnValues, TRIP_COLUMNS } from './trip-rows';
 
 const UPSERT_SQL = `
   INSERT INTO trips (${TRIP_COLUMNS.join(', ')}) VALUES (${createPlaceholders(TRIP_COLUMNS.length)})
-  ON CONFLICT (id) DO UPDATE SET deletion_id = NULL,
+  ON CONFLICT (id) DO UPDATE SET
     ${TRIP_COLUMNS.slice(1)
       .map((column) => `${column} = excluded.${column}`)
       .join(', ')}`;
@@ -46,6 +46,21 @@ export function createTripRepository(database: Database) {
 
     deleteTrip(id: string): void {
       database.run('DELETE FROM trips WHERE id = ?', [id]);
+    },
+
+    /** Deletes the trip `id`, and records that the trip `targetTripId` now contains it. */
+    deleteMergedTrip(id: string, targetTripId: string): void {
+      runInTransaction(database, () => {
+        database.run('UPDATE merged_trips SET target_trip_id = ? WHERE target_trip_id = ?', [
+          targetTripId,
+          id,
+        ]);
+        database.run('INSERT OR REPLACE INTO merged_trips (id, target_trip_id) VALUES (?, ?)', [
+          id,
+          targetTripId,
+        ]);
+        database.run('DELETE FROM trips WHERE id = ?', [id]);
+      });
     },
 
     markForDeletion(id: string, deletionId: string): void {

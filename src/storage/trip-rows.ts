@@ -2,13 +2,19 @@ import { calculateTripCost } from '../domain/cost';
 import type { Trip } from '../domain/trip';
 import type { Database, SqlValue } from './database';
 
-type TripRow = Omit<Trip, 'riderIds' | 'needsReview'> & { riderIds: string; needsReview: number };
+/** `riderIds` and `note` are JSON. */
+interface TripRow extends Omit<Trip, 'riderIds' | 'needsReview' | 'note'> {
+  riderIds: string;
+  needsReview: number;
+  note: string;
+}
 
 const TRIP_PROJECTION = `
   trip.id, started_at_ms AS startedAtMs, ended_at_ms AS endedAtMs, distance_km AS distanceKm,
   rider_count AS riderCount, fuel_type AS fuelType, consumption_l100 AS consumptionL100,
   price_per_litre AS pricePerLitre, price_source AS priceSource, source, status,
-  needs_review AS needsReview, note, created_at_ms AS createdAtMs, updated_at_ms AS updatedAtMs,
+  needs_review AS needsReview, note_json AS note, created_at_ms AS createdAtMs,
+  updated_at_ms AS updatedAtMs,
   (SELECT json_group_array(rider_id) FROM trip_riders WHERE trip_id = trip.id) AS riderIds`;
 
 /** `clauses` starts with FROM and names the trips table or view `trip`. */
@@ -23,6 +29,7 @@ export function queryTrips(
       ...row,
       riderIds: (JSON.parse(row.riderIds) as string[]).sort(),
       needsReview: row.needsReview === 1,
+      note: JSON.parse(row.note) as string | null,
     }));
 }
 
@@ -42,7 +49,7 @@ export const TRIP_COLUMNS = [
   'source',
   'status',
   'needs_review',
-  'note',
+  'note_json',
   'created_at_ms',
   'updated_at_ms',
 ];
@@ -64,7 +71,7 @@ export function toColumnValues(trip: Trip): SqlValue[] {
     trip.source,
     trip.status,
     Number(trip.needsReview),
-    trip.note,
+    JSON.stringify(trip.note),
     trip.createdAtMs,
     trip.updatedAtMs,
   ];

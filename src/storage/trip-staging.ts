@@ -6,8 +6,12 @@ import { toColumnValues, TRIP_COLUMNS } from './trip-rows';
 const COLUMN_LIST = TRIP_COLUMNS.join(', ');
 const INSERT_SQL = `INSERT INTO staged_trips VALUES (${createPlaceholders(TRIP_COLUMNS.length + 1)})`;
 
-/** A trip with a pending deletion counts as absent. */
-const IS_STORED = 'EXISTS (SELECT 1 FROM visible_trips AS trip WHERE trip.id = staged.id)';
+/** A trip with a pending deletion counts as absent, and one merged into another as stored. */
+const IS_STORED = `(
+  EXISTS (SELECT 1 FROM visible_trips AS trip WHERE trip.id = staged.id)
+  OR EXISTS (
+    SELECT 1 FROM merged_trips AS merged JOIN visible_trips AS trip ON trip.id = target_trip_id
+    WHERE merged.id = staged.id))`;
 
 const IS_IDENTICAL = `EXISTS (
   SELECT 1 FROM visible_trips AS trip

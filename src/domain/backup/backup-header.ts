@@ -1,14 +1,13 @@
 import * as v from 'valibot';
-import { CONSUMPTION_L100_RANGE, PAYMENT_EUROS_RANGE } from '../limits';
+import { CONSUMPTION_L100_RANGE, PAYMENT_CENTS_RANGE } from '../limits';
 import { normalizePayoutInput } from '../payout-input';
-import { roundToCents } from '../rounding';
 import { SEARCH_RADII_KM } from '../settings';
+import { toSingleLine } from '../text';
 import { CONSUMPTION_PRESETS, FUEL_TYPES, PRESET_CONSUMPTION_L100 } from '../vehicle';
 import { SCHEMA_VERSION, type BackupHeader } from './backup';
 import { formatTimestamp } from './timestamp';
 import {
   createEnumSchema,
-  createIntegerSchema,
   createNumberSchema,
   idSchema,
   riderIdsSchema,
@@ -66,7 +65,7 @@ export const headerSchema = v.object({
 
 export const riderSchema = v.object({
   id: idSchema,
-  name: v.pipe(v.string(), v.regex(/\S/)),
+  name: v.pipe(v.string(), v.transform(toSingleLine), v.nonEmpty()),
   isArchived: v.nullish(v.boolean(), false),
 });
 
@@ -74,10 +73,7 @@ export const paymentSchema = v.pipe(
   v.object({
     id: idSchema,
     riderId: idSchema,
-    amountCents: createIntegerSchema({
-      minimum: roundToCents(PAYMENT_EUROS_RANGE.minimum),
-      maximum: roundToCents(PAYMENT_EUROS_RANGE.maximum),
-    }),
+    amountCents: v.pipe(createNumberSchema(PAYMENT_CENTS_RANGE), v.integer()),
     paidAt: timestampSchema,
   }),
   v.transform(({ paidAt, ...payment }) => ({ ...payment, paidAtMs: paidAt })),

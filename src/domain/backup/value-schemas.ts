@@ -6,7 +6,8 @@ import { isTimestampWithoutOffset, parseTimestamp } from './timestamp';
 const INVALID_TIMESTAMP_MESSAGE = 'timestamp must be ISO 8601 with an offset';
 const QUOTED_NUMBER_PATTERN = /^\s*-?\d[\d.,]*\s*$/;
 
-export const idSchema = v.pipe(v.string(), v.nonEmpty());
+/** SQLite would store another id for one with a NUL or an unpaired surrogate. */
+export const idSchema = v.pipe(v.string(), v.regex(/^[^\p{Cc}\p{Cs}]+$/u));
 
 /** An absent list is empty. */
 export const riderIdsSchema = v.nullish(v.array(idSchema), () => []);
@@ -31,10 +32,6 @@ export function createEnumSchema<const Options extends readonly string[]>(option
 
 export function createNumberSchema({ minimum, maximum }: Range) {
   return v.pipe(v.number(), v.minValue(minimum), v.maxValue(maximum));
-}
-
-export function createIntegerSchema(range: Range) {
-  return v.pipe(createNumberSchema(range), v.integer());
 }
 
 function classifyIssue({ input, message, type }: v.GenericIssue): ValueProblemKind {

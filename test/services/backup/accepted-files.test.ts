@@ -60,6 +60,15 @@ test('keeps two riders who have the same name', async () => {
   expect(fixture.services.riders.getRiders().map(({ name }) => name)).toEqual(['Anna', 'Anna']);
 });
 
+test("cleans a rider's name as the form does", async () => {
+  const fixture = createBackupFixture();
+  const riderProfiles = [{ id: 'anna', name: ' Anna\nMu\u0308ller\0' }];
+
+  await fixture.importText(buildBackupText({ riderProfiles }));
+
+  expect(fixture.services.riders.getRider('anna').name).toBe('Anna Müller');
+});
+
 test('stores an IBAN that is written in groups in electronic format', async () => {
   const fixture = createBackupFixture();
   const payoutDetails = { ...PAYOUT_DETAILS, iban: 'de89 3704 0044 0532 0130 00' };

@@ -24,14 +24,19 @@ const RIDER_IDS = ['anna', 'ben', 'cem', 'dana'];
 const createDoubleArbitrary = ({ minimum, maximum }) =>
   fc.double({ min: minimum, max: maximum, noNaN: true });
 const timeArbitrary = fc.integer({ min: 0, max: TIMESTAMP_MS_RANGE.maximum });
-const textArbitrary = fc.oneof(
-  fc.string({ unit: 'binary', minLength: 1 }),
-  fc.constantFrom('\ufffd', '\ufeff', '__proto__', '007', '"\\\r\n', "'; DROP TABLE trips"),
+const idArbitrary = fc.oneof(
+  fc.string({ unit: 'grapheme', minLength: 1 }),
+  fc.constantFrom('\ufffd', '__proto__', '007', "'; DROP TABLE trips"),
+);
+const noteArbitrary = fc.oneof(
+  idArbitrary,
+  fc.string({ unit: 'binary' }),
+  fc.constantFrom('\ufeff', 'null', '"\\\r\n', 'a\0b', '\ud83d'),
 );
 
 const tripArbitrary = fc
   .record({
-    id: textArbitrary,
+    id: idArbitrary,
     startedAtMs: timeArbitrary,
     endedAtMs: timeArbitrary,
     createdAtMs: timeArbitrary,
@@ -46,7 +51,7 @@ const tripArbitrary = fc
     source: fc.constantFrom(...TRIP_SOURCES),
     status: fc.constant('completed'),
     needsReview: fc.boolean(),
-    note: fc.option(textArbitrary),
+    note: fc.option(noteArbitrary),
   })
   .map((trip) => ({ ...trip, priceSource: trip.pricePerLitre && trip.priceSource }))
   .filter((trip) => findInvalidTripField(trip) === null);

@@ -3,6 +3,7 @@ import {
   buildBackupText,
   buildFilePayment,
   buildFileTrip,
+  buildFileTrips,
   createBackupFixture,
   OTHER_PAYOUT_DETAILS,
   PAYOUT_DETAILS,
@@ -143,6 +144,39 @@ describe('a trip with a pending deletion', () => {
     await fixture.services.backup.commitImport('keep');
 
     expect(fixture.getAllTrips()).toMatchObject([{ note: 'mine' }]);
+  });
+});
+
+describe('a backup from before three trips were merged', () => {
+  const text = buildBackupText({ trips: buildFileTrips(3) });
+  const getDistancesKm = (fixture) => fixture.getAllTrips().map((trip) => trip.distanceKm);
+
+  async function createMergedFixture() {
+    const fixture = createBackupFixture();
+    await fixture.importText(text);
+    fixture.services.review.mergeWithPreviousTrip('trip-2');
+    fixture.services.review.mergeWithPreviousTrip('trip-1');
+    return fixture;
+  }
+
+  test.each([
+    ['keep', [300]],
+    ['replace', [100, 100, 100]],
+  ])('counts no distance twice with resolution=%s', async (resolution, expectedDistancesKm) => {
+    const fixture = await createMergedFixture();
+
+    await fixture.importText(text, resolution);
+
+    expect(getDistancesKm(fixture)).toEqual(expectedDistancesKm);
+  });
+
+  test('restores all three once the merged trip is deleted', async () => {
+    const fixture = await createMergedFixture();
+    fixture.services.tripDeletion.deleteTrips(['trip-0']);
+
+    await fixture.importText(text);
+
+    expect(getDistancesKm(fixture)).toEqual([100, 100, 100]);
   });
 });
 

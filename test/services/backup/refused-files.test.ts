@@ -106,6 +106,12 @@ test.each([
   expect(await createBackupFixture().getRefusal(text)).toEqual({ title, cause });
 });
 
+test.each(['', 'a\0b', 'a\ud83d'])('refuses the id %j', async (id) => {
+  const text = buildBackupText({ trips: [buildFileTrip({ id })] });
+
+  expect((await createBackupFixture().getRefusal(text)).cause).toMatch(/^Trip 1: “id” can’t be/);
+});
+
 test('asks for an update when schemaVersion is newer, whatever the shape', async () => {
   const refusal = await createBackupFixture().getRefusal('{"schemaVersion":2,"journeys":[]}');
 
