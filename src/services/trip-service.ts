@@ -6,8 +6,6 @@ import type { PriceService } from './prices/price-service';
 
 const RECENT_TRIP_COUNT = 3;
 
-export type TripService = ReturnType<typeof createTripService>;
-
 export function createTripService(
   { trips, riders, commit }: Storage,
   { clock, createId }: Ports,
@@ -21,13 +19,11 @@ export function createTripService(
     return trip;
   }
 
-  /** A typed price also serves later trips, unless there is a snapshot or a later manual price. */
-  function rememberManualPrice({
-    fuelType,
-    pricePerLitre,
-    priceSource,
-    startedAtMs,
-  }: TripInput): void {
+  /**
+   * A typed price also serves later trips, unless there is a snapshot or a later manual price. It
+   * is dated by its trip, so that correcting the trip or adding a later one replaces it.
+   */
+  function rememberManualPrice({ fuelType, pricePerLitre, priceSource, endedAtMs }: Trip): void {
     if (priceSource !== 'manual' || pricePerLitre === null) {
       return;
     }
@@ -35,30 +31,30 @@ export function createTripService(
     const isSuperseded =
       currentPrice?.priceSource === 'manual' &&
       currentPrice.pricePerLitre !== pricePerLitre &&
-      currentPrice.enteredAtMs <= startedAtMs;
+      currentPrice.enteredAtMs <= endedAtMs;
     if (currentPrice === null || isSuperseded) {
-      prices.setManualPrice(fuelType, pricePerLitre);
+      prices.setManualPrice(fuelType, pricePerLitre, Math.min(endedAtMs, clock.getTimeMs()));
     }
   }
 
   /** Stores a manual trip and returns its id. */
   function createTrip(input: TripInput): string {
-    const id = createId();
     const nowMs = clock.getTimeMs();
+    const trip: Trip = {
+      ...input,
+      id: createId(),
+      endedAtMs: input.startedAtMs,
+      source: 'manual',
+      status: 'completed',
+      needsReview: false,
+      createdAtMs: nowMs,
+      updatedAtMs: nowMs,
+    };
     commit(() => {
-      trips.saveTrip({
-        ...input,
-        id,
-        endedAtMs: input.startedAtMs,
-        source: 'manual',
-        status: 'completed',
-        needsReview: false,
-        createdAtMs: nowMs,
-        updatedAtMs: nowMs,
-      });
-      rememberManualPrice(input);
+      trips.saveTrip(trip);
+      rememberManualPrice(trip);
     });
-    return id;
+    return trip.id;
   }
 
   return {
@@ -72,14 +68,15 @@ export function createTripService(
     /** A new start time keeps the duration. New riders count as the trip's review. */
     updateTrip(id: string, changes: Partial<TripInput>): void {
       const trip = getExistingTrip(id);
-      const changedTrip = { ...trip, ...changes };
+      const input = { ...trip, ...changes };
+      const changedTrip: Trip = {
+        ...input,
+        endedAtMs: input.startedAtMs + (trip.endedAtMs - trip.startedAtMs),
+        needsReview: trip.needsReview && isSameSelection(trip, input),
+        updatedAtMs: clock.getTimeMs(),
+      };
       commit(() => {
-        trips.saveTrip({
-          ...changedTrip,
-          endedAtMs: changedTrip.startedAtMs + (trip.endedAtMs - trip.startedAtMs),
-          needsReview: trip.needsReview && isSameSelection(trip, changedTrip),
-          updatedAtMs: clock.getTimeMs(),
-        });
+        trips.saveTrip(changedTrip);
         if (changedTrip.pricePerLitre !== trip.pricePerLitre) {
           rememberManualPrice(changedTrip);
         }

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '../../src/domain/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/durations';
 import { createServices } from '../../src/services/create-services';
 import { buildTrip, buildTripInput } from '../support/build-trip';
 import { createTestServices } from '../support/create-test-services';
@@ -29,6 +29,20 @@ describe('createTrip', () => {
 
     expect(services.trips.getTrip(id).note).toBe("'); DROP TABLE trips; --");
   });
+
+  test.each(['a\0b', 'a\ud83db', '\ufeffa', '👩🏽‍🔧', 'null'])(
+    'keeps the note %j on a driver that ends text at a NUL',
+    (note) => {
+      const { services, ports } = createTestServices();
+      const run = ports.database.run.bind(ports.database);
+      const endAtNul = (value) => (typeof value === 'string' ? value.split('\0')[0] : value);
+      ports.database.run = (sql, parameters) => run(sql, parameters?.map(endAtNul));
+
+      const id = services.trips.createTrip(buildTripInput({ note }));
+
+      expect(services.trips.getTrip(id).note).toBe(note);
+    },
+  );
 
   test.each([
     ['distanceKm', 0],
@@ -191,6 +205,43 @@ describe('a price typed for a trip', () => {
     services.trips.createTrip(buildTripInput({ pricePerLitre: 1.75 }));
 
     expect(services.prices.getCurrentPrice('e10').pricePerLitre).toBe(1.75);
+  });
+
+  test('follows a correction of that trip', () => {
+    const { services } = createTestServices();
+    const id = services.trips.createTrip(buildTripInput({ pricePerLitre: 1.57 }));
+
+    services.trips.updateTrip(id, { pricePerLitre: 1.75 });
+
+    expect(services.prices.getCurrentPrice('e10').pricePerLitre).toBe(1.75);
+  });
+
+  test('follows a correction of the price that was entered during the drive', () => {
+    const { services, trip } = createServicesWithTrip({ startedAtMs: 0, endedAtMs: HOUR_MS });
+    services.prices.setManualPrice('e10', 1.8, MINUTE_MS);
+
+    services.trips.updateTrip(trip.id, { pricePerLitre: 1.75 });
+
+    expect(services.prices.getCurrentPrice('e10').pricePerLitre).toBe(1.75);
+  });
+
+  test('is that of the latest trip when past trips are added in any order', () => {
+    const { services } = createTestServices();
+
+    services.trips.createTrip(buildTripInput({ startedAtMs: DAY_MS, pricePerLitre: 1.71 }));
+    services.trips.createTrip(buildTripInput({ startedAtMs: 3 * DAY_MS, pricePerLitre: 1.73 }));
+    services.trips.createTrip(buildTripInput({ startedAtMs: 2 * DAY_MS, pricePerLitre: 1.72 }));
+
+    expect(services.prices.getCurrentPrice('e10').pricePerLitre).toBe(1.73);
+  });
+
+  test('is not dated in the future', () => {
+    const { services, ports } = createTestServices();
+    const nowMs = ports.clock.getTimeMs();
+
+    services.trips.createTrip(buildTripInput({ startedAtMs: nowMs + DAY_MS }));
+
+    expect(services.prices.getCurrentPrice('e10').enteredAtMs).toBe(nowMs);
   });
 
   test('does not replace the regional average', async () => {

@@ -28,6 +28,7 @@ export interface PriceSnapshot extends RegionAverage {
 
 export interface ManualPrice {
   pricePerLitre: number;
+  /** For a price that was typed for a trip, the end of that trip. */
   enteredAtMs: number;
 }
 

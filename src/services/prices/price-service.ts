@@ -130,11 +130,15 @@ export function createPriceService({ records, store, commit }: Storage, ports: P
     },
 
     /** The price applies until the next snapshot of this fuel type arrives. */
-    setManualPrice(fuelType: FuelType, pricePerLitre: number): void {
+    setManualPrice(
+      fuelType: FuelType,
+      pricePerLitre: number,
+      enteredAtMs = clock.getTimeMs(),
+    ): void {
       if (!isInRange(pricePerLitre, PRICE_PER_LITRE_RANGE)) {
         throw new RangeError(`pricePerLitre must be 0.5..5, received ${pricePerLitre}`);
       }
-      const manualPrice = { pricePerLitre, enteredAtMs: clock.getTimeMs() };
+      const manualPrice = { pricePerLitre, enteredAtMs };
       updatePriceState((state) => ({
         ...state,
         [fuelType]: { ...state[fuelType], manualPrice, isManualPriceNewer: true },
