@@ -13,7 +13,8 @@ export interface MonthSummary {
 
 /** Local midnight on the first day of the month `monthOffset` months after that of `timeMs`. */
 export function getMonthStartMs(timeMs: number, monthOffset = 0): number {
-  return addMonths(startOfMonth(timeMs), monthOffset).getTime();
+  // In the other order, a month that daylight saving starts at 01:00 would pass that hour on.
+  return startOfMonth(addMonths(timeMs, monthOffset)).getTime();
 }
 
 /** True when the month has trips and none has a price, so its cost is unknown rather than 0. */

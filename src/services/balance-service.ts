@@ -1,6 +1,5 @@
-import { addMonths } from 'date-fns/addMonths';
-import { startOfMonth } from 'date-fns/startOfMonth';
 import { calculateBalanceCents, type Balance, type DetailedBalance } from '../domain/balance';
+import { getMonthStartMs } from '../domain/month-summary';
 import type { Rider } from '../domain/rider';
 import { buildStatement, type Statement } from '../domain/statement';
 import type { Storage } from '../storage/create-storage';
@@ -54,15 +53,15 @@ export function createBalanceService({ riders, payments, balances }: Storage, cl
       const { firstTimeMs, lastTimeMs } = balances.getActivityRange(riderId);
       const nowMs = clock.getTimeMs();
       return {
-        firstMonthMs: startOfMonth(firstTimeMs ?? nowMs).getTime(),
-        lastMonthMs: startOfMonth(lastTimeMs ?? nowMs).getTime(),
+        firstMonthMs: getMonthStartMs(firstTimeMs ?? nowMs),
+        lastMonthMs: getMonthStartMs(lastTimeMs ?? nowMs),
       };
     },
 
     /** For the local month that contains `timeMs`. */
     getStatement(riderId: string, timeMs: number): Statement {
-      const monthStartMs = startOfMonth(timeMs).getTime();
-      const monthEndMs = addMonths(monthStartMs, 1).getTime();
+      const monthStartMs = getMonthStartMs(timeMs);
+      const monthEndMs = getMonthStartMs(timeMs, 1);
       return buildStatement({
         monthStartMs,
         openingTotals: balances.getTotals(riderId, monthStartMs),

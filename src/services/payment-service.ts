@@ -1,6 +1,5 @@
-import { addMonths } from 'date-fns/addMonths';
-import { startOfMonth } from 'date-fns/startOfMonth';
-import { isInRange, PAYMENT_EUROS_RANGE } from '../domain/limits';
+import { isIntegerInRange, PAYMENT_CENTS_RANGE, TIMESTAMP_MS_RANGE } from '../domain/limits';
+import { getMonthStartMs } from '../domain/month-summary';
 import type { PayoutDetails } from '../domain/payout-details';
 import { findPayoutErrors } from '../domain/payout-input';
 import type { Payment } from '../domain/rider';
@@ -19,17 +18,20 @@ export function createPaymentService(
   { clock, createId }: Ports,
 ) {
   function getMonthlyIncome(monthOffset: number): MonthlyIncome {
-    const monthStartMs = addMonths(startOfMonth(clock.getTimeMs()), monthOffset).getTime();
-    const monthEndMs = addMonths(monthStartMs, 1).getTime();
+    const monthStartMs = getMonthStartMs(clock.getTimeMs(), monthOffset);
+    const monthEndMs = getMonthStartMs(monthStartMs, 1);
     return { monthStartMs, paidCents: payments.sumPaidCents(monthStartMs, monthEndMs) };
   }
 
   return {
     /** Returns the payment's id. */
     recordPayment(payment: Omit<Payment, 'id'>): string {
-      const { amountCents } = payment;
-      if (!Number.isInteger(amountCents) || !isInRange(amountCents / 100, PAYMENT_EUROS_RANGE)) {
+      const { amountCents, paidAtMs } = payment;
+      if (!isIntegerInRange(amountCents, PAYMENT_CENTS_RANGE)) {
         throw new RangeError(`amountCents must be an integer 1..99999999, received ${amountCents}`);
+      }
+      if (!isIntegerInRange(paidAtMs, TIMESTAMP_MS_RANGE)) {
+        throw new RangeError(`paidAtMs must be in the years 1970..9999, received ${paidAtMs}`);
       }
       const id = createId();
       commit(() => payments.savePayment({ ...payment, id }));

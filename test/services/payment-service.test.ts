@@ -12,6 +12,12 @@ test.each([0, -100, 10.5, NaN, 100_000_000])('refuses a payment of %d cents', (a
   expect(() => recordPayment(createServicesWithRiders(), amountCents)).toThrow(RangeError);
 });
 
+test('refuses a date that an import would refuse', () => {
+  expect(() => recordPayment(createServicesWithRiders(), 100, '1969-12-31T12:00')).toThrow(
+    RangeError,
+  );
+});
+
 test('refuses an IBAN with a wrong checksum', () => {
   const { payments } = createServicesWithRiders();
 
