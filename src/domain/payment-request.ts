@@ -7,6 +7,14 @@ export const MAXIMUM_ACCOUNT_HOLDER_LENGTH = 70;
 const MAXIMUM_REFERENCE_LENGTH = 140;
 const MAXIMUM_GIRO_CODE_BYTES = 331;
 
+/** These countries joined SEPA in 2025 and 2026, and ibantools 4.5 does not list them. */
+const RECENT_SEPA_COUNTRY_CODES = ['AL', 'MD', 'ME', 'MK', 'RS'];
+
+function isSepaIban(iban: string): boolean {
+  const countryCode = iban.slice(0, 2);
+  return isSEPACountry(countryCode) || RECENT_SEPA_COUNTRY_CODES.includes(countryCode);
+}
+
 function formatAmount(amountCents: number): string {
   return (amountCents / 100).toFixed(2);
 }
@@ -24,7 +32,7 @@ export function buildGiroCode(
   amountCents: number,
   reference: string,
 ): string | null {
-  if (accountHolder === null || iban === null || !isSEPACountry(iban.slice(0, 2))) {
+  if (accountHolder === null || iban === null || !isSepaIban(iban)) {
     return null;
   }
   const amount = `EUR${formatAmount(amountCents)}`;

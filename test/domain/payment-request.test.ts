@@ -35,6 +35,16 @@ describe('the GiroCode', () => {
     },
   );
 
+  test.each([
+    'AL47212110090000000235698741',
+    'MD24AG000225100013104168',
+    'ME25505000012345678951',
+    'MK07250120000058984',
+    'RS35260005601001611379',
+  ])('exists for %s, from a country that joined SEPA recently', (iban) => {
+    expect(buildPayload({ iban })).toContain(`\n${iban}\n`);
+  });
+
   test.each(['\n', '\r', '\r\n', '\v', '\f', '\u001e', '\u0085', '\u2028', '\u2029'])(
     'replaces the line break %j with a space',
     (lineBreak) => {
