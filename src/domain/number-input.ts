@@ -7,6 +7,7 @@ import {
   type Range,
 } from './limits';
 import { roundToDecimals } from './rounding';
+import { toSingleLine } from './text';
 
 export type NumberField = 'distance' | 'consumption' | 'price' | 'payment';
 
@@ -21,17 +22,15 @@ export type NumberResult = { value: number; error: null } | { value: null; error
 
 interface FieldRules {
   range: Range;
-  /** The unit that a pasted value may carry. */
+  /** The unit that a pasted value may carry, as in "23 km", "€1.80" or "1,80 €/l". */
   unitPattern: RegExp;
 }
-
-const EURO_PATTERN = /^€|(€|eur|euro)$/i;
 
 const FIELD_RULES: Record<NumberField, FieldRules> = {
   distance: { range: DISTANCE_KM_RANGE, unitPattern: /km$/i },
   consumption: { range: CONSUMPTION_L100_RANGE, unitPattern: /l(\/100\s?km)?$/i },
-  price: { range: PRICE_PER_LITRE_RANGE, unitPattern: EURO_PATTERN },
-  payment: { range: PAYMENT_EUROS_RANGE, unitPattern: EURO_PATTERN },
+  price: { range: PRICE_PER_LITRE_RANGE, unitPattern: /^(€|euro?)|(€|euro?)?(\/l)?$/gi },
+  payment: { range: PAYMENT_EUROS_RANGE, unitPattern: /^(€|euro?)|(€|euro?)$/i },
 };
 
 const MAXIMUM_TEXT_LENGTH = 40;
@@ -55,7 +54,7 @@ function parseDecimal(text: string): number | null {
 /** Parses typed text. A comma and a point both separate decimals, in either language. */
 export function parseNumberInput(field: NumberField, input: string): NumberResult {
   const { range, unitPattern } = FIELD_RULES[field];
-  const text = input.trim().replace(unitPattern, '').trim();
+  const text = toSingleLine(input).replace(unitPattern, '').trim();
   if (text === '') {
     return { value: null, error: `validation.required.${field}` };
   }

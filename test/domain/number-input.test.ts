@@ -8,6 +8,8 @@ test.each([
   ['price', ' 1,80 ', 1.8],
   ['price', '1,80\u00a0€', 1.8],
   ['price', '€1.80', 1.8],
+  ['price', '1,769 €/l', 1.769],
+  ['price', '€1.769/L', 1.769],
   ['price', ',9', 0.9],
   ['price', '0.5', 0.5],
   ['price', '5', 5],
@@ -25,6 +27,8 @@ test.each([
   ['distance', '23,4 km', 23.4],
   ['distance', '2000', 2000],
   ['payment', '24,63', 24.63],
+  ['payment', 'EUR 24.63', 24.63],
+  ['payment', '\u202a24,63\u00a0€\u202c', 24.63],
   ['payment', '1.024,63 €', 1024.63],
 ])('parses the %s "%s" as %d', (field, text, expectedValue) => {
   expect(parseNumberInput(field, text)).toEqual({ value: expectedValue, error: null });

@@ -1,3 +1,5 @@
+import { toSingleLine } from '../text';
+
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 /** A message key. */
@@ -12,7 +14,7 @@ export function isDemoApiKey(apiKey: string): boolean {
 
 /** Accepts a key as it is pasted from an email: in either case, with spaces or line breaks. */
 export function parseApiKey(input: string): ApiKeyResult {
-  const apiKey = input.replace(/\s/g, '').toLowerCase();
+  const apiKey = toSingleLine(input).replaceAll(' ', '').toLowerCase();
   if (!UUID_PATTERN.test(apiKey)) {
     return { value: null, error: 'validation.apiKeyFormat' };
   }
