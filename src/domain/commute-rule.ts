@@ -1,5 +1,5 @@
 import { DISTANCE_KM_RANGE, isInRange, isIntegerInRange, type Range } from './limits';
-import { MAXIMUM_NAMED_RIDER_COUNT } from './rider';
+import { MAXIMUM_NAMED_RIDER_COUNT, type Rider } from './rider';
 import { roundToDecimals } from './rounding';
 import { getIsoWeekday, getMinuteOfDay, MINUTES_PER_DAY } from './time-of-day';
 import type { Trip } from './trip';
@@ -42,7 +42,7 @@ function isInTimeWindow(rule: CommuteRule, startedAtMs: number): boolean {
     );
   }
   // A window that spans midnight belongs to the weekday on which it opens.
-  const previousWeekday = weekday - 1 || 7;
+  const previousWeekday = weekday === 1 ? 7 : weekday - 1;
   return (
     (rule.weekdays.includes(weekday) && minute >= rule.startMinute) ||
     (rule.weekdays.includes(previousWeekday) && minute <= rule.endMinute)
@@ -73,6 +73,14 @@ export function createRuleDraft(trip: TripDeparture & Pick<Trip, 'riderIds'>): C
     distanceKm: Math.max(roundToDecimals(trip.distanceKm, 1), MINIMUM_DRAFT_DISTANCE_KM),
     riderIds: trip.riderIds,
   };
+}
+
+/** Removes each rider that `riders` lacks from the rules, and each rule that then has none. */
+export function omitUnknownRiders(rules: CommuteRule[], riders: readonly Rider[]): CommuteRule[] {
+  const knownIds = new Set(riders.map((rider) => rider.id));
+  return rules
+    .map((rule) => ({ ...rule, riderIds: rule.riderIds.filter((id) => knownIds.has(id)) }))
+    .filter((rule) => rule.riderIds.length > 0);
 }
 
 /** In the order of the editor's fields. */

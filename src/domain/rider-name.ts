@@ -1,7 +1,7 @@
 import type { Rider } from './rider';
 import { countCharacters, toSingleLine } from './text';
 
-export const MAXIMUM_RIDER_NAME_LENGTH = 40;
+const MAXIMUM_RIDER_NAME_LENGTH = 40;
 
 /** A message key. */
 export type RiderNameError =

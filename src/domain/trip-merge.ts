@@ -8,7 +8,7 @@ import {
 import type { Trip } from './trip';
 
 /** Longer than a meal or a traffic jam, and shorter than the working day between two commutes. */
-export const MAXIMUM_MERGE_GAP_MS = 3 * HOUR_MS;
+const MAXIMUM_MERGE_GAP_MS = 3 * HOUR_MS;
 
 /** Whether `trip` can be the continuation of `previousTrip`, which must not start after it. */
 export function canMergeTrips(previousTrip: Trip, trip: Trip): boolean {

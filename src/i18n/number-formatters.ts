@@ -44,7 +44,7 @@ export function createNumberFormatters(language: Language, t: TFunction) {
 
     /** "+€0.72" or "−0,72 €" */
     formatSignedCents(amountCents: number): string {
-      return `${amountCents < 0 ? '−' : '+'}${formatCents(Math.abs(amountCents))}`;
+      return `${amountCents < 0 ? MINUS_SIGN : '+'}${formatCents(Math.abs(amountCents))}`;
     },
 
     formatCurrency(amountEuros: number): string {

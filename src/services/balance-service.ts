@@ -8,8 +8,6 @@ import type { Clock } from './ports/system';
 /** A balance and the exact shares of its unpaid trips differ by less than this. */
 const ROUNDING_TOLERANCE_CENTS = 1;
 
-export type BalanceService = ReturnType<typeof createBalanceService>;
-
 export function createBalanceService({ riders, payments, balances }: Storage, clock: Clock) {
   function loadBalance(rider: Rider): Balance {
     const { sharesEuros, paidCents, ...activity } = balances.getTotals(rider.id);

@@ -3,8 +3,6 @@ import type { Storage } from '../storage/create-storage';
 
 const CHART_MONTH_COUNT = 6;
 
-export type HistoryService = ReturnType<typeof createHistoryService>;
-
 export function createHistoryService({ history }: Storage) {
   /** Covers the whole local month that contains `timeMs`. */
   function getMonthSummary(timeMs: number): MonthSummary {

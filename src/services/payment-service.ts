@@ -11,8 +11,6 @@ export interface MonthlyIncome {
   paidCents: number;
 }
 
-export type PaymentService = ReturnType<typeof createPaymentService>;
-
 export function createPaymentService(
   { payments, records, commit }: Storage,
   { clock, createId }: Ports,

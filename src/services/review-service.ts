@@ -10,8 +10,6 @@ export interface MergeProposal {
   mergedTrip: Trip;
 }
 
-export type ReviewService = ReturnType<typeof createReviewService>;
-
 export function createReviewService({ trips, riders, history, commit }: Storage, clock: Clock) {
   /** What a merge with the directly preceding trip would give, or null if it is not offered. */
   function getMergeProposal(id: string): MergeProposal | null {

@@ -1,9 +1,8 @@
+import { omitUnknownRiders } from '../domain/commute-rule';
 import type { Rider } from '../domain/rider';
 import { parseRiderName } from '../domain/rider-name';
 import type { Storage } from '../storage/create-storage';
 import type { Ports } from './ports/ports';
-
-export type RiderService = ReturnType<typeof createRiderService>;
 
 export function createRiderService({ riders, records, commit }: Storage, { createId }: Ports) {
   function getExistingRider(id: string): Rider {
@@ -44,13 +43,12 @@ export function createRiderService({ riders, records, commit }: Storage, { creat
 
     /** Also deletes the rider's payments, and each commute rule that has no other rider. */
     deleteRider(id: string): void {
-      const remainingRules = records
-        .get('commuteRules')
-        .map((rule) => ({ ...rule, riderIds: rule.riderIds.filter((riderId) => riderId !== id) }))
-        .filter((rule) => rule.riderIds.length > 0);
       commit(() => {
         riders.deleteRider(id);
-        records.set('commuteRules', remainingRules);
+        records.set(
+          'commuteRules',
+          omitUnknownRiders(records.get('commuteRules'), riders.getRiders()),
+        );
       });
     },
   };

@@ -4,8 +4,6 @@ import type { VehicleInput } from '../domain/vehicle';
 import type { Storage } from '../storage/create-storage';
 import type { Clock } from './ports/system';
 
-export type SettingsService = ReturnType<typeof createSettingsService>;
-
 export function createSettingsService({ records, commit }: Storage, clock: Clock) {
   /** Applies to new trips only: each trip stores its own fuel type and consumption. */
   function saveVehicle({ fuelType, consumptionPreset, consumptionL100 }: VehicleInput): void {

@@ -24,8 +24,6 @@ export interface AppState {
   locationAccess: LocationAccess | null;
 }
 
-export type AppStore = ReturnType<typeof createAppStore>;
-
 /** A typed view of a TinyBase store, which notifies listeners only when a value differs. */
 export function createAppStore(initialState: AppState) {
   const tinybaseStore = createStore();

@@ -1,5 +1,5 @@
 import type { Trip } from '../domain/trip';
-import type { Database } from './database';
+import { countRows, type Database } from './database';
 import { queryTrips } from './trip-rows';
 
 export function createBackupRepository(database: Database) {
@@ -11,12 +11,11 @@ export function createBackupRepository(database: Database) {
 
     /** Stops counting at `limit`, so the time does not grow with the trip count. */
     countTripsCreatedAfter(timeMs: number, limit: number): number {
-      const [row] = database.queryAll<{ tripCount: number }>(
-        `SELECT count(*) AS tripCount
-         FROM (SELECT 1 FROM visible_trips WHERE created_at_ms > ? LIMIT ?)`,
+      return countRows(
+        database,
+        'FROM (SELECT 1 FROM visible_trips WHERE created_at_ms > ? LIMIT ?)',
         [timeMs, limit],
       );
-      return row?.tripCount ?? 0;
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { RiderTotals, UnpaidTrips } from '../domain/balance';
 import type { TripShare } from '../domain/statement';
-import type { Database, SqlValue } from './database';
+import { queryAggregate, type Database } from './database';
 
 interface TotalsRow extends RiderTotals {
   tripCount: number;
@@ -20,15 +20,11 @@ const SHARES_WITH_TRIPS =
   'trip_riders JOIN trips ON id = trip_id WHERE rider_id = ? AND share_time_ms IS NOT NULL';
 
 export function createBalanceRepository(database: Database) {
-  /** An aggregate query without GROUP BY returns exactly one row. */
-  function queryAggregate<Row>(sql: string, parameters: SqlValue[]): Row {
-    return database.queryAll<Row>(sql, parameters)[0] as Row;
-  }
-
   return {
     /** Sums the trips and payments before `endMs`. */
     getTotals(riderId: string, endMs = Number.MAX_SAFE_INTEGER): TotalsRow {
       return queryAggregate(
+        database,
         `SELECT * FROM
            (SELECT total(share_euros) AS sharesEuros, count(*) AS tripCount,
               count(*) - count(share_euros) AS unpricedTripCount
@@ -77,6 +73,7 @@ export function createBalanceRepository(database: Database) {
     /** The times of the rider's first and last trip or payment. */
     getActivityRange(riderId: string): ActivityRange {
       return queryAggregate(
+        database,
         `SELECT min(timeMs) AS firstTimeMs, max(timeMs) AS lastTimeMs FROM (
            SELECT share_time_ms AS timeMs FROM ${SHARES}
            UNION ALL SELECT paid_at_ms FROM payments WHERE rider_id = ?)`,

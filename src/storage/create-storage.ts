@@ -1,8 +1,8 @@
 import { createAppStore } from './app-store';
 import { createBalanceRepository } from './balance-repository';
 import { runInTransaction, type Database } from './database';
-import { createHistoryRepository } from './history-repository';
 import { createDetectorRepository } from './detector-repository';
+import { createHistoryRepository } from './history-repository';
 import { migrateDatabase } from './migrations';
 import { createPaymentRepository } from './payment-repository';
 import { createRecordRepository } from './record-repository';

@@ -29,6 +29,25 @@ export function runInTransaction<Result>(database: Database, operation: () => Re
   }
 }
 
+/** For an aggregate query without GROUP BY, which returns exactly one row. */
+export function queryAggregate<Row>(
+  database: Database,
+  sql: string,
+  parameters: readonly SqlValue[] = [],
+): Row {
+  return database.queryAll<Row>(sql, parameters)[0] as Row;
+}
+
+/** `clauses` starts with FROM. */
+export function countRows(
+  database: Database,
+  clauses: string,
+  parameters: readonly SqlValue[] = [],
+): number {
+  const sql = `SELECT count(*) AS rowCount ${clauses}`;
+  return queryAggregate<{ rowCount: number }>(database, sql, parameters).rowCount;
+}
+
 export function createPlaceholders(count: number): string {
   return Array.from({ length: count }, () => '?').join(', ');
 }

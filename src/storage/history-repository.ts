@@ -1,7 +1,7 @@
 import type { TripDeparture } from '../domain/commute-rule';
 import type { MonthSummary } from '../domain/month-summary';
 import type { Trip } from '../domain/trip';
-import type { Database } from './database';
+import { countRows, queryAggregate, type Database } from './database';
 import { queryTrips } from './trip-rows';
 
 /** A position in the newest-first order. The id separates trips with the same start. */
@@ -36,10 +36,7 @@ export function createHistoryRepository(database: Database) {
     },
 
     getReviewCount(): number {
-      const [row] = database.queryAll<{ tripCount: number }>(
-        'SELECT count(*) AS tripCount FROM visible_trips WHERE needs_review = 1',
-      );
-      return row?.tripCount ?? 0;
+      return countRows(database, 'FROM visible_trips WHERE needs_review = 1');
     },
 
     getReviewDepartures(): (TripDeparture & Pick<Trip, 'id'>)[] {
@@ -69,14 +66,13 @@ export function createHistoryRepository(database: Database) {
 
     /** Sums the trips that started in [`startMs`, `endMs`). */
     getTotals(startMs: number, endMs: number): TripTotals {
-      // An aggregate without GROUP BY returns exactly one row.
-      const [totals] = database.queryAll<TripTotals>(
+      return queryAggregate(
+        database,
         `SELECT count(*) AS tripCount, count(*) - count(total_cost) AS unpricedTripCount,
            total(distance_km) AS distanceKm, total(total_cost) AS totalCost
          FROM visible_trips WHERE started_at_ms >= ? AND started_at_ms < ?`,
         [startMs, endMs],
       );
-      return totals as TripTotals;
     },
   };
 }

@@ -1,5 +1,5 @@
 import type { Payment } from '../domain/rider';
-import type { Database } from './database';
+import { queryAggregate, type Database } from './database';
 
 const PAYMENT_PROJECTION =
   'id, rider_id AS riderId, amount_cents AS amountCents, paid_at_ms AS paidAtMs';
@@ -24,11 +24,11 @@ export function createPaymentRepository(database: Database) {
 
     /** Over all riders. `endMs` is exclusive. */
     sumPaidCents(startMs: number, endMs: number): number {
-      const [row] = database.queryAll<{ paidCents: number | null }>(
-        'SELECT sum(amount_cents) AS paidCents FROM payments WHERE paid_at_ms >= ? AND paid_at_ms < ?',
+      return queryAggregate<{ paidCents: number }>(
+        database,
+        'SELECT total(amount_cents) AS paidCents FROM payments WHERE paid_at_ms >= ? AND paid_at_ms < ?',
         [startMs, endMs],
-      );
-      return row?.paidCents ?? 0;
+      ).paidCents;
     },
 
     savePayment(payment: Payment): void {

@@ -1,6 +1,6 @@
 import type { ChangeCounts, ConflictResolution } from '../domain/backup/merge-records';
 import type { Trip } from '../domain/trip';
-import { createPlaceholders, runInTransaction, type Database } from './database';
+import { countRows, createPlaceholders, runInTransaction, type Database } from './database';
 import { toColumnValues, TRIP_COLUMNS } from './trip-rows';
 
 const COLUMN_LIST = TRIP_COLUMNS.join(', ');
@@ -28,10 +28,7 @@ const IS_IDENTICAL = `EXISTS (
  */
 export function createTripStaging(database: Database) {
   function countTrips(condition = 'TRUE'): number {
-    const [row] = database.queryAll<{ tripCount: number }>(
-      `SELECT count(*) AS tripCount FROM staged_trips AS staged WHERE ${condition}`,
-    );
-    return row?.tripCount ?? 0;
+    return countRows(database, `FROM staged_trips AS staged WHERE ${condition}`);
   }
 
   return {

@@ -1,10 +1,9 @@
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createFakePorts } from '../../dev/fakes/create-fake-ports';
 import { openNodeDatabase } from '../../dev/node-database';
-import { createServices } from '../../src/services/create-services';
-import { buildTripInput } from '../support/build-trip';
+import { createStorage } from '../../src/storage/create-storage';
+import { buildTrip } from '../support/build-trip';
 
 let directory;
 let databasePath;
@@ -16,24 +15,21 @@ beforeEach(() => {
 
 afterEach(() => rmSync(directory, { recursive: true }));
 
-function openServices() {
-  const ports = createFakePorts(openNodeDatabase(databasePath));
-  return { database: ports.database, services: createServices(ports) };
-}
+const openStorage = () => createStorage(openNodeDatabase(databasePath));
 
 test('a reopened database file keeps its trips', () => {
-  const { database, services } = openServices();
-  const id = services.trips.createTrip(buildTripInput());
+  const { database, trips } = openStorage();
+  trips.saveTrip(buildTrip());
   database.close();
 
-  expect(openServices().services.trips.getTrip(id)).toMatchObject({ distanceKm: 100 });
+  expect(openStorage().trips.getTrip('trip-1')).toEqual(buildTrip());
 });
 
 test('a corrupt file is rejected and left unchanged', () => {
   const content = 'not a database '.repeat(100);
   writeFileSync(databasePath, content);
 
-  expect(openServices).toThrow('file is not a database');
+  expect(openStorage).toThrow('file is not a database');
   expect(readFileSync(databasePath, 'utf8')).toBe(content);
 });
 
@@ -43,6 +39,6 @@ test('a database of a later release is rejected and left unchanged', () => {
   database.close();
   const content = readFileSync(databasePath);
 
-  expect(openServices).toThrow('received 99');
+  expect(openStorage).toThrow('received 99');
   expect(readFileSync(databasePath)).toEqual(content);
 });

@@ -4,8 +4,8 @@ import type { FuelType } from '../vehicle';
 /** Super Plus is not in the price feed. */
 export const FEED_FUEL_TYPES = ['e5', 'e10', 'diesel'] as const;
 
-export const SNAPSHOT_MAXIMUM_AGE_MS = 15 * MINUTE_MS;
-export const REQUEST_INTERVAL_MS = 5 * MINUTE_MS;
+const SNAPSHOT_MAXIMUM_AGE_MS = 15 * MINUTE_MS;
+const REQUEST_INTERVAL_MS = 5 * MINUTE_MS;
 
 export type PriceFailure =
   | 'offline'

@@ -1,7 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import Papa from 'papaparse';
 import { calculateTripCost } from '../../domain/cost';
-import type { Rider } from '../../domain/rider';
+import { getRiderNames, type Rider } from '../../domain/rider';
 import { roundToDecimals } from '../../domain/rounding';
 import type { Trip } from '../../domain/trip';
 import type { Localization } from '../../i18n/localization';
@@ -40,7 +40,6 @@ export async function createTripsCsv(
 
   const lines = await mapInChunks(trips, (trip) => {
     const cost = calculateTripCost(trip);
-    const namedRiders = riders.filter(({ id }) => trip.riderIds.includes(id));
     return formatLine({
       date: lightFormat(trip.startedAtMs, datePattern),
       time: lightFormat(trip.startedAtMs, 'HH:mm'),
@@ -51,7 +50,7 @@ export async function createTripsCsv(
       totalCost: formatDecimal(cost?.totalCost, 2),
       riderCount: String(trip.riderCount),
       perPersonCost: formatDecimal(cost?.perPersonCost, 2),
-      riderNames: namedRiders.map(({ name }) => name).join(', '),
+      riderNames: getRiderNames(riders, trip.riderIds).join(', '),
       source: sourceNames[trip.source],
       note: trip.note ?? '',
     });

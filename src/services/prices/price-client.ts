@@ -3,7 +3,7 @@ import { SECOND_MS } from '../../domain/durations';
 import { parsePriceReply, type PriceReply } from '../../domain/prices/price-reply';
 import type { Ports } from '../ports/ports';
 
-export const PRICE_SERVICE_URL = 'https://creativecommons.tankerkoenig.de/json/list.php';
+const PRICE_SERVICE_URL = 'https://creativecommons.tankerkoenig.de/json/list.php';
 
 const TIMEOUT_MS = 8 * SECOND_MS;
 /** Two decimals are about 1 km. No more precise position leaves the phone. */

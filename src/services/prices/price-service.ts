@@ -20,7 +20,7 @@ import { fetchPrices } from './price-client';
 
 export type RefreshOutcome = 'updated' | 'failed' | 'rateLimited' | 'notNeeded';
 
-export interface PriceStatus extends Omit<FuelPriceState, 'isManualPriceNewer'> {
+export interface PriceStatus extends Pick<FuelPriceState, 'manualPrice' | 'failure'> {
   currentPrice: CurrentPrice | null;
 }
 
@@ -49,23 +49,26 @@ export function createPriceService({ records, store, commit }: Storage, ports: P
     const isKeyMissing = fuelType !== 'superplus' && getApiKey() === null;
     return {
       currentPrice: selectCurrentPrice(state, clock.getTimeMs()),
-      snapshot: state.snapshot,
       manualPrice: state.manualPrice,
       failure: isKeyMissing ? 'missingKey' : state.failure,
     };
   }
 
   async function requestPrices(apiKey: string, coordinates?: Coordinates): Promise<RefreshOutcome> {
-    const located: PositionResult = coordinates
+    const positionResult: PositionResult = coordinates
       ? { status: 'available', coordinates }
       : await position.getPosition();
-    if (located.status !== 'available') {
-      return storeFailure(located.status === 'noPermission' ? 'noPermission' : 'noPosition');
+    if (positionResult.status !== 'available') {
+      return storeFailure(positionResult.status === 'noPermission' ? 'noPermission' : 'noPosition');
     }
     // Stored before the request, so that a failure or a process kill counts towards the limit.
     records.set('lastPriceRequestAtMs', clock.getTimeMs());
     const { radiusKm } = records.get('settings');
-    const reply = await fetchPrices(ports, { coordinates: located.coordinates, radiusKm, apiKey });
+    const reply = await fetchPrices(ports, {
+      coordinates: positionResult.coordinates,
+      radiusKm,
+      apiKey,
+    });
     if (reply.failure !== null) {
       return storeFailure(reply.failure);
     }
