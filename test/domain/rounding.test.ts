@@ -5,6 +5,7 @@ import { roundToCents, roundToDecimals } from '../../src/domain/rounding';
 test.each([
   [1.005, 101],
   [1.0049, 100],
+  [1.00499999, 100],
   [8.345, 835],
   [1234567.005, 123456701],
   [0, 0],

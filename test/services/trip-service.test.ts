@@ -235,6 +235,24 @@ describe('a price typed for a trip', () => {
     expect(services.prices.getCurrentPrice('e10').pricePerLitre).toBe(1.73);
   });
 
+  test('is not remembered again by an edit of the note', () => {
+    const { services, trip } = createServicesWithTrip();
+    services.prices.setManualPrice('e10', 1.9, trip.startedAtMs - DAY_MS);
+
+    services.trips.updateTrip(trip.id, { note: 'Office' });
+
+    expect(services.prices.getCurrentPrice('e10').pricePerLitre).toBe(1.9);
+  });
+
+  test('keeps its date when a later trip uses it unchanged', () => {
+    const { services } = createTestServices();
+    services.prices.setManualPrice('e10', 1.8, DAY_MS);
+
+    services.trips.createTrip(buildTripInput({ pricePerLitre: 1.8 }));
+
+    expect(services.prices.getCurrentPrice('e10').enteredAtMs).toBe(DAY_MS);
+  });
+
   test('is not dated in the future', () => {
     const { services, ports } = createTestServices();
     const nowMs = ports.clock.getTimeMs();

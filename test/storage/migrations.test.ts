@@ -25,6 +25,15 @@ test('a reopened database file keeps its trips', () => {
   expect(openStorage().trips.getTrip('trip-1')).toEqual(buildTrip());
 });
 
+test('a deleted trip leaves no trace in the database file', () => {
+  const { database, trips } = openStorage();
+  trips.saveTrip(buildTrip({ note: 'Private appointment' }));
+  trips.deleteTrip('trip-1');
+  database.close();
+
+  expect(readFileSync(databasePath).includes('Private appointment')).toBe(false);
+});
+
 test('a corrupt file is rejected and left unchanged', () => {
   const content = 'not a database '.repeat(100);
   writeFileSync(databasePath, content);

@@ -190,6 +190,14 @@ describe('vehicle and settings', () => {
     expect(services.store.get('settings')).toMatchObject({ radiusKm: 25, onboardingDone: true });
   });
 
+  test('count a restored file as the last backup', async () => {
+    const { importText, services } = createBackupFixture({ isOnboarded: false });
+
+    await importText(buildBackupText({ exportedAt: '2027-01-05T08:00Z' }));
+
+    expect(services.store.get('settings').lastExportAtMs).toBe(Date.parse('2027-01-05T08:00Z'));
+  });
+
   test('stay as they are after set-up', async () => {
     const { importText, services } = createBackupFixture();
 

@@ -120,6 +120,16 @@ describe('API key', () => {
     },
   );
 
+  test('a new key clears the failure of the previous one', async () => {
+    const { services, ports } = createTestServices();
+    ports.priceServer.behavior = 'rejectedKey';
+    await services.prices.refreshPrices();
+
+    services.prices.setPersonalApiKey(PERSONAL_API_KEY);
+
+    expect(services.prices.getPriceStatus('e10').failure).toBeNull();
+  });
+
   test('prefers the personal key to the build key', async () => {
     const { services, ports } = createTestServices();
     services.prices.setPersonalApiKey(PERSONAL_API_KEY);
