@@ -1,30 +1,29 @@
 import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
+import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Rider } from '../domain/rider';
-import { parseRiderName } from '../domain/rider-name';
 import { IconButton } from './icon-button';
-import { TextField } from './text-field';
+import { TextField, type TextFieldHandle } from './text-field';
 import { spacing } from './theme';
 
-interface RiderNameEntryProps {
-  existingRiders: readonly Rider[];
-  onSubmit: (name: string) => void;
-  onCancel: () => void;
+export interface RiderNameEntryProps {
+  value: string;
+  error?: string;
+  onChangeText: (text: string) => void;
+  onBlur: () => void;
+  /** Resolves with whether the name was accepted. */
+  onConfirm: () => Promise<boolean>;
+  onClose: () => void;
+  ref: Ref<TextFieldHandle>;
 }
 
-export function RiderNameEntry({ existingRiders, onSubmit, onCancel }: RiderNameEntryProps) {
+export function RiderNameEntry({ onBlur, onConfirm, onClose, ...fieldProps }: RiderNameEntryProps) {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const { value: name, error } = parseRiderName(text, existingRiders);
 
-  function submitName() {
-    setIsSubmitted(true);
-    if (name !== null) {
-      onSubmit(name);
+  async function confirmName() {
+    if (await onConfirm()) {
+      onClose();
     }
   }
 
@@ -32,16 +31,15 @@ export function RiderNameEntry({ existingRiders, onSubmit, onCancel }: RiderName
     <View style={styles.row}>
       <View style={styles.field}>
         <TextField
+          {...fieldProps}
           label={t('trip.riders.name')}
-          value={text}
-          error={isSubmitted && error !== null ? t(error) : undefined}
           autoFocus
           autoCapitalize="words"
           autoCorrect={false}
+          enterKeyHint="done"
           submitBehavior="submit"
-          onChangeText={setText}
-          onSubmitEditing={submitName}
-          onBlur={() => text.trim() === '' && onCancel()}
+          onSubmitEditing={confirmName}
+          onBlur={fieldProps.value.trim() === '' ? onClose : onBlur}
         />
       </View>
       <View style={styles.button}>
@@ -49,7 +47,7 @@ export function RiderNameEntry({ existingRiders, onSubmit, onCancel }: RiderName
           label={t('trip.riders.add')}
           icon={Check}
           variant="tinted"
-          onPress={submitName}
+          onPress={confirmName}
         />
       </View>
     </View>

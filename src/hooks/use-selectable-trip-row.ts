@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import type { Trip } from '../domain/trip';
+import { getTripPath } from './route-paths';
 import { useTripRow } from './use-trip-row';
 import type { TripSelection } from './use-trip-selection';
 
@@ -10,7 +11,7 @@ export function useSelectableTripRow(selection: TripSelection) {
 
   return function getSelectableRowProps(trip: Trip) {
     const toggleTrip = () => selection.toggleTrip(trip);
-    const openTrip = () => router.navigate({ pathname: '/trip/[id]', params: { id: trip.id } });
+    const openTrip = () => router.navigate(getTripPath(trip.id));
     return {
       ...getTripRowProps(trip),
       isSelected: selection.isActive ? selection.isSelected(trip) : undefined,

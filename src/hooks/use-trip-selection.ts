@@ -1,23 +1,25 @@
 import { useCallback, useState } from 'react';
 import { BackHandler } from 'react-native';
+
 import type { Trip } from '../domain/trip';
 import { useEffectWhileFocused } from './use-effect-while-focused';
 import { useServices } from './use-services';
+import { useTripsById } from './use-trips-by-id';
 
 export type TripSelection = ReturnType<typeof useTripSelection>;
 
 /**
- * The selection mode of a list of `trips`. A trip leaves the selection when it is changed or
+ * The selection mode of a list of trips. A trip leaves the selection when it is changed or
  * removed, and the mode ends when that applies to all of them. So a completed action ends the
  * mode, and a cancelled or failed one keeps it.
  */
-export function useTripSelection(trips: Trip[]) {
+export function useTripSelection() {
   const { nativeUi } = useServices();
   /** The `updatedAtMs` of each trip when it was selected, by id. Null outside the mode. */
   const [versions, setVersions] = useState<Map<string, number> | null>(null);
   const isActive = versions !== null;
   const isSelected = (trip: Trip) => versions?.get(trip.id) === trip.updatedAtMs;
-  const selectedTrips = isActive ? trips.filter(isSelected) : [];
+  const selectedTrips = useTripsById([...(versions?.keys() ?? [])]).filter(isSelected);
 
   if (isActive && versions.size > 0 && selectedTrips.length === 0) {
     setVersions(null);

@@ -2,7 +2,7 @@ import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from './use-services';
+import { useConfirm } from './use-confirm';
 
 /**
  * Asks before the close button, Android back or a swipe removes a screen with unsaved changes.
@@ -10,19 +10,20 @@ import { useServices } from './use-services';
  */
 export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
   const { t } = useTranslation();
-  const { nativeUi } = useServices();
+  const confirm = useConfirm();
   const [isLeaving, setIsLeaving] = useState(false);
 
   const disablePrevention = usePreventRemove(
     hasUnsavedChanges && !isLeaving,
     async ({ repeat }) => {
-      const actionId = await nativeUi.showDialog({
+      const isConfirmed = await confirm({
         title: t('shell.unsavedChanges.title'),
         message: t('shell.unsavedChanges.message'),
-        actions: [{ id: 'discard', label: t('shell.unsavedChanges.discard'), isDestructive: true }],
+        confirmLabel: t('shell.unsavedChanges.discard'),
+        isDestructive: true,
         cancelLabel: t('shell.unsavedChanges.keepEditing'),
       });
-      if (actionId === 'discard') {
+      if (isConfirmed) {
         setIsLeaving(true);
         repeat();
       }

@@ -119,28 +119,41 @@ describe('the chart', () => {
 
 describe('a long list', () => {
   async function renderScrolledHistory() {
-    const app = await renderHistory(buildHourlyTrips(200));
-    const queryAll = jest.spyOn(app.ports.database, 'queryAll');
-    for (const offsetY of [4000, 9000, 12_000]) {
+    const app = await renderHistory(buildHourlyTrips(400));
+    for (const offsetY of [4500, 9000, 12_500]) {
       await scrollList('history-list', offsetY);
       await app.advanceTime(500);
     }
-    return { app, queryAll };
+    return app;
   }
 
   test('mounts only the rows near the viewport', async () => {
     await renderScrolledHistory();
 
-    expect(queryRowByDistance(122)).toBeOnTheScreen();
+    expect(queryRowByDistance(127)).toBeOnTheScreen();
     expect(queryRowByDistance(1)).toBeNull();
     expect(queryTripRows().length).toBeLessThan(25);
   });
 
-  test('reads each further page once', async () => {
-    const { queryAll } = await renderScrolledHistory();
+  test('a deletion reads only the three pages around the viewport', async () => {
+    const app = await renderScrolledHistory();
+    const queryAll = jest.spyOn(app.ports.database, 'queryAll');
+
+    await act(async () => app.services.tripDeletion.deleteTrips(['trip-123']));
 
     const rows = queryAll.mock.results.flatMap((result) => result.value);
-    expect(rows.filter((row) => 'startedAtMs' in row)).toHaveLength(100);
+    expect(rows.filter((row) => 'startedAtMs' in row)).toHaveLength(120);
+  });
+
+  test('omits a trip that was deleted out of view when the list scrolls back', async () => {
+    const app = await renderScrolledHistory();
+    await act(async () => app.services.tripDeletion.deleteTrips(['trip-1']));
+
+    await scrollList('history-list', 0);
+    await app.advanceTime(500);
+
+    expect(queryRowByDistance(3)).toBeOnTheScreen();
+    expect(queryRowByDistance(2)).toBeNull();
   });
 
   test.each([
@@ -151,11 +164,11 @@ describe('a long list', () => {
     ],
     ['an edit', ({ trips }) => trips.updateTrip('trip-123', { note: 'Detour' })],
   ])('keeps its scroll position after %s', async (_description, changeData) => {
-    const { app } = await renderScrolledHistory();
+    const app = await renderScrolledHistory();
 
     await act(async () => changeData(app.services));
 
-    expect(queryRowByDistance(122)).toBeOnTheScreen();
+    expect(queryRowByDistance(127)).toBeOnTheScreen();
   });
 });
 
@@ -178,6 +191,19 @@ describe('deleting', () => {
     await swipeAndDelete(/Fri, 8 Jan/);
 
     expect(screen.getByRole('summary')).toHaveTextContent(/€12\.601 trip/);
+  });
+
+  test('gives each of six quick deletions its own undo', async () => {
+    const app = await renderHistory(buildHourlyTrips(6));
+    for (const distanceKm of [1, 2, 3, 4, 5, 6]) {
+      await swipeAndDelete(new RegExp(`, ${distanceKm}\\.0\\skm`));
+    }
+
+    for (const undoButton of screen.getAllByRole('button', { name: 'Undo' })) {
+      await app.user.press(undoButton);
+    }
+
+    expect(queryTripRows()).toHaveLength(6);
   });
 
   test('leaves no row open', async () => {

@@ -61,7 +61,7 @@ describe('the statement', () => {
   test('links to a trip without a price', async () => {
     const app = await renderStatement(addUnpricedTrip);
 
-    await app.pressButton('Add the price');
+    await app.pressButton('Enter price');
 
     expect(app.getPathname()).toBe('/trip/unpriced/edit');
   });

@@ -17,7 +17,7 @@ export const common: typeof english = {
   priceNeeded: 'Preis fehlt',
   amountEach: 'je {{amount}}',
   tripCount_one: '{{count}} Fahrt',
-  tripCount_other: '{{count}} Fahrten',
+  tripCount_other: '{{count, number}} Fahrten',
   riderCount_one: '{{count}} Person',
   riderCount_other: '{{count}} Personen',
   guestCount_one: '{{count}} Gast',

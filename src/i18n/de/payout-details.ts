@@ -3,7 +3,7 @@ import type { payoutDetails as english } from '../en/payout-details';
 export const payoutDetails: typeof english = {
   title: 'Bankverbindung',
   privacyNote:
-    'Alles freiwillig. Die Angaben bleiben auf diesem Handy und stehen nur in deinen Anforderungen und Backups.',
+    'Alles freiwillig. Die Angaben bleiben auf diesem Handy und stehen nur in deinen Zahlungsanforderungen und Backups.',
   transfer: 'Überweisung',
   accountHolder: 'Name auf dem Konto',
   accountHolderHint: 'Genau wie bei deiner Bank. Banken prüfen, ob Name und IBAN zusammenpassen.',

@@ -17,12 +17,12 @@ export const review: typeof english = {
     message: 'Sie bleiben, wie sie sind. Mitfahrende kannst du im Verlauf weiterhin eintragen.',
   },
   merge: {
-    action: 'Mit voriger verbinden',
-    title: 'Zu einer Fahrt verbinden?',
+    action: 'Mit voriger zusammenführen',
+    title: 'Fahrten zusammenführen?',
     message:
       'Diese Fahrt wird an die vorige angehängt ({{previousTrip}}). Das lässt sich nicht rückgängig machen.\n\nZusammen: {{mergedTrip}}',
-    confirm: 'Verbinden',
-    done: 'Fahrten verbunden',
+    confirm: 'Zusammenführen',
+    done: 'Fahrten zusammengeführt',
   },
   empty: {
     title: 'Nichts zu prüfen',

@@ -6,7 +6,7 @@ export const riders: typeof english = {
     title: 'Wer fährt bei dir mit?',
     message:
       'Trag ein, wen du mitnimmst. Dann siehst du, wer dir wie viel schuldet, und rechnest im Nu ab.',
-    action: 'Erste Person anlegen',
+    action: 'Erste Person hinzufügen',
   },
   total: {
     open: 'Das bekommst du noch',
@@ -15,12 +15,6 @@ export const riders: typeof english = {
     fromRiders_other: 'von {{count}} Personen',
     received: '{{amount}} im {{month}} erhalten',
     hint: 'Wähle bei einer Fahrt aus, wer dabei war. Die Anteile sammeln sich hier.',
-  },
-  review: {
-    title_one: '{{count}} erkannte Fahrt',
-    title_other: '{{count}} erkannte Fahrten',
-    subtitle: 'Wer war dabei?',
-    action: 'Prüfen',
   },
   row: {
     settled: 'Bezahlt',

@@ -3,7 +3,7 @@ import type { trip as english } from '../en/trip';
 export const trip: typeof english = {
   riders: {
     label: 'Personen',
-    includingYou: 'mit dir',
+    includingYou: 'inklusive dir',
     addName: 'Namen hinzufügen',
     name: 'Name',
     add: 'Hinzufügen',
@@ -51,9 +51,8 @@ export const trip: typeof english = {
       cached: '{{fuel}}, letzter Preis',
       manual: '{{fuel}}, dein Preis',
     },
-    ridersIncludingYou: 'Personen, mit dir',
+    ridersIncludingYou: 'Personen inkl. dir',
     perPersonCost: 'Pro Person',
-    reviewPrompt: 'Wer ist mitgefahren?',
     repeat: 'Fahrt heute wiederholen',
     repeated: 'Für heute eingetragen',
     share: 'Zusammenfassung teilen',

@@ -8,7 +8,7 @@ export const validation: typeof english = {
     payment: 'Gib den Betrag ein',
   },
   range: {
-    distance: 'Gib mehr als 0 bis 2000 km ein',
+    distance: 'Gib mehr als 0 und höchstens 2000 km ein',
     consumption: 'Gib 2,0–30,0 ein',
     price: 'Gib 0,50–5,00 ein',
     payment: 'Gib 0,01–999.999,99 ein',
@@ -20,7 +20,8 @@ export const validation: typeof english = {
     empty: 'Gib einen Namen ein',
     tooLong: 'Höchstens 40 Zeichen',
     duplicate: 'Diesen Namen gibt es schon. Ergänze z. B. den Nachnamen.',
-    duplicateArchived: 'Dieser Name ist archiviert. Du kannst ihn unter „Mitfahrende“ zurückholen.',
+    duplicateArchived:
+      'Dieser Name ist archiviert. Du kannst ihn unter „Mitfahrende“ reaktivieren.',
   },
   accountHolder: {
     required: 'Gib den Namen ein. Ohne ihn klappt keine Überweisung.',

@@ -15,7 +15,7 @@ export const common = {
   priceNeeded: 'Price needed',
   amountEach: '{{amount}} each',
   tripCount_one: '{{count}} trip',
-  tripCount_other: '{{count}} trips',
+  tripCount_other: '{{count, number}} trips',
   riderCount_one: '{{count}} rider',
   riderCount_other: '{{count}} riders',
   guestCount_one: '{{count}} guest',

@@ -14,12 +14,6 @@ export const riders = {
     received: '{{amount}} received in {{month}}',
     hint: 'Pick riders on a trip, and their shares add up here.',
   },
-  review: {
-    title_one: '{{count}} detected trip',
-    title_other: '{{count}} detected trips',
-    subtitle: 'Who rode along?',
-    action: 'Review',
-  },
   row: {
     settled: 'Settled',
     credit: '{{amount}} credit',

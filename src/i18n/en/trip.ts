@@ -50,7 +50,6 @@ export const trip = {
     },
     ridersIncludingYou: 'Riders, including you',
     perPersonCost: 'Per person',
-    reviewPrompt: 'Who rode along?',
     repeat: 'Repeat this trip today',
     repeated: 'Added for today',
     share: 'Share summary',

@@ -9,7 +9,9 @@ import type { Trip } from '../../domain/trip';
 import { useDeleteTrips } from '../../hooks/use-delete-trips';
 import { useFormat } from '../../hooks/use-format';
 import { useNow } from '../../hooks/use-now';
+import { useRowRemovalAnimation } from '../../hooks/use-row-removal-animation';
 import { useSelectableTripRow } from '../../hooks/use-selectable-trip-row';
+import { VIEWABILITY_CONFIG } from '../../hooks/use-trip-pages';
 import type { TripSelection } from '../../hooks/use-trip-selection';
 import { createHistoryItems, type HistoryItem } from './history-items';
 import { HistoryRow } from './history-row';
@@ -19,10 +21,11 @@ import { MonthHeader } from './month-header';
 interface HistoryListProps {
   trips: Trip[];
   selection: TripSelection;
-  onEndReached: () => void;
+  /** Receives the index of the first visible trip. */
+  onVisibleIndexChange: (tripIndex: number) => void;
 }
 
-export function HistoryList({ trips, selection, onEndReached }: HistoryListProps) {
+export function HistoryList({ trips, selection, onVisibleIndexChange }: HistoryListProps) {
   const nowMs = useNow();
   const { formatDate } = useFormat();
   const getRowProps = useSelectableTripRow(selection);
@@ -30,6 +33,7 @@ export function HistoryList({ trips, selection, onEndReached }: HistoryListProps
   const items = useMemo(() => createHistoryItems(trips), [trips]);
   const [openTripId, setOpenTripId] = useState<string | null>(null);
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
+  const animateRemoval = useRowRemovalAnimation(listRef);
   useScrollToTop(listRef);
 
   if (selection.isActive && openTripId !== null) {
@@ -43,6 +47,7 @@ export function HistoryList({ trips, selection, onEndReached }: HistoryListProps
 
   function deleteTrip(trip: Trip) {
     setOpenTripId(null);
+    animateRemoval();
     void deleteTrips([trip]);
   }
 
@@ -94,8 +99,10 @@ export function HistoryList({ trips, selection, onEndReached }: HistoryListProps
       contentContainerStyle={styles.content}
       // At the top, a new or restored trip comes into view instead of staying above it.
       maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.lg }}
-      onEndReached={onEndReached}
-      onEndReachedThreshold={1}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={({ viewableItems: [first] }) =>
+        first && onVisibleIndexChange(first.item.tripIndex)
+      }
       onScrollBeginDrag={() => setOpenTripId(null)}
     />
   );

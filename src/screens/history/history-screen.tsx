@@ -63,8 +63,8 @@ function HeaderButtons({ selection }: { selection: TripSelection }) {
 
 export function HistoryScreen() {
   const { t } = useTranslation();
-  const { trips, loadNextPage } = useTripPages(useServices().history.getTripPage);
-  const selection = useTripSelection(trips);
+  const { trips, setVisibleIndex } = useTripPages(useServices().history.getTripPage);
+  const selection = useTripSelection();
 
   if (trips.length === 0) {
     return (
@@ -83,7 +83,7 @@ export function HistoryScreen() {
       trailing={<HeaderButtons selection={selection} />}
       isScrollable={false}
     >
-      <HistoryList trips={trips} selection={selection} onEndReached={loadNextPage} />
+      <HistoryList trips={trips} selection={selection} onVisibleIndexChange={setVisibleIndex} />
       {selection.isActive && <SelectionActions trips={selection.selectedTrips} />}
     </TabScreen>
   );

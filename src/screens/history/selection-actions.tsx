@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,8 +6,8 @@ import { View } from 'react-native';
 import { Button } from '../../components/button';
 import { createThemedStyles, spacing } from '../../components/theme';
 import type { Trip } from '../../domain/trip';
+import { getSetRidersPath } from '../../hooks/route-paths';
 import { useDeleteTrips } from '../../hooks/use-delete-trips';
-import { openSetRidersScreen } from '../../hooks/use-set-riders';
 
 export function SelectionActions({ trips }: { trips: Trip[] }) {
   const { t } = useTranslation();
@@ -22,7 +23,7 @@ export function SelectionActions({ trips }: { trips: Trip[] }) {
           icon={Users}
           size="small"
           isDisabled={isDisabled}
-          onPress={() => openSetRidersScreen(trips)}
+          onPress={() => router.navigate(getSetRidersPath(trips))}
         />
       </View>
       <Button

@@ -57,7 +57,7 @@ export function SwipeToDelete(props: SwipeToDeleteProps) {
   }, [isOpen]);
 
   function deleteItem() {
-    // Without an animation: the list reuses this row for the next item at once.
+    // Without an animation: the list may reuse this row for the next item at once.
     swipeableRef.current?.reset();
     onDelete();
   }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
@@ -23,39 +22,29 @@ export function PayoutDetailsScreen() {
   const { payments } = useServices();
   const { accountHolder, iban, paypalName } = useQuery(payments.getPayoutDetails);
 
-  const { form, submit } = useGuardedForm<PayoutInput>({
+  const form = useGuardedForm({
     initialValues: {
       accountHolder: accountHolder ?? '',
       iban: formatIban(iban ?? ''),
       paypalName: paypalName ?? '',
     },
-    validate: (input) =>
-      Object.fromEntries(
-        Object.entries(findPayoutErrors(normalizePayoutInput(input))).map(([field, error]) => [
-          field,
-          t(error),
-        ]),
-      ),
+    validate: (input) => findPayoutErrors(normalizePayoutInput(input)),
     onSave(input) {
       payments.savePayoutDetails(normalizePayoutInput(input));
       showToast(t('payoutDetails.saved'));
     },
-    onSaved: () => router.back(),
   });
 
   const getFieldProps = (field: keyof PayoutInput) => ({
+    ...form.getFieldProps(field),
     label: t(`payoutDetails.${field}`),
-    value: form.values[field],
-    onChangeText: form.handleChange(field),
-    onBlur: () => form.setFieldTouched(field),
-    error: form.touched[field] ? form.errors[field] : undefined,
     autoCorrect: false,
   });
 
   return (
     <FormScreen
       title={t('payoutDetails.title')}
-      footer={<Button label={t('common.save')} onPress={submit} />}
+      footer={<Button label={t('common.save')} onPress={form.submit} />}
     >
       <SectionHeader title={t('payoutDetails.transfer')} />
       <TextField

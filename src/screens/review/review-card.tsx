@@ -48,7 +48,7 @@ function Suggestions({ trip, actions }: Omit<ReviewCardProps, 'rowProps'>) {
           icon={UserCheck}
           variant="secondary"
           size="small"
-          onPress={() => actions.setRiders([trip], suggestedRiders)}
+          onPress={() => actions.setRiders(trip, suggestedRiders)}
         />
       )}
       {mergeProposal && (

@@ -1,6 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,10 +12,12 @@ import { Screen, useBottomPadding } from '../../components/screen';
 import { Text } from '../../components/text';
 import { TextButton } from '../../components/text-button';
 import { createThemedStyles, MIN_TARGET_SIZE, spacing } from '../../components/theme';
+import type { Trip } from '../../domain/trip';
 import { useQuery } from '../../hooks/use-query';
+import { useRowRemovalAnimation } from '../../hooks/use-row-removal-animation';
 import { useSelectableTripRow } from '../../hooks/use-selectable-trip-row';
 import { useServices } from '../../hooks/use-services';
-import { useTripPages } from '../../hooks/use-trip-pages';
+import { useTripPages, VIEWABILITY_CONFIG } from '../../hooks/use-trip-pages';
 import { useTripSelection } from '../../hooks/use-trip-selection';
 import { ActionBar } from './action-bar';
 import { createTripActions } from './create-trip-actions';
@@ -64,11 +67,12 @@ export function ReviewScreen() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
-  const { trips, loadNextPage } = useTripPages(useServices().review.getReviewPage);
-  const selection = useTripSelection(trips);
+  const { trips, setVisibleIndex } = useTripPages(useServices().review.getReviewPage);
+  const selection = useTripSelection();
   const { isActive: isSelecting, selectedTrips } = selection;
   const getRowProps = useSelectableTripRow(selection);
-  const actions = useReviewActions();
+  const listRef = useRef<FlashListRef<Trip>>(null);
+  const actions = useReviewActions(useRowRemovalAnimation(listRef));
 
   if (trips.length === 0) {
     return (
@@ -93,6 +97,7 @@ export function ReviewScreen() {
       isScrollable={false}
     >
       <FlashList
+        ref={listRef}
         testID="review-list"
         data={trips}
         renderItem={({ item }) => (
@@ -104,8 +109,10 @@ export function ReviewScreen() {
         }
         contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom }}
         maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.lg }}
-        onEndReached={loadNextPage}
-        onEndReachedThreshold={1}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={({ viewableItems: [first] }) =>
+          first && setVisibleIndex(first.index ?? 0)
+        }
       />
       {isSelecting && (
         <View style={[styles.selectionBar, { paddingBottom: insets.bottom }]}>

@@ -8,6 +8,7 @@ import { ListCard } from '../../components/card';
 import { ListRow } from '../../components/list-row';
 import { showToast } from '../../components/toast';
 import type { Balance } from '../../domain/balance';
+import { useConfirm } from '../../hooks/use-confirm';
 import { useRunAction } from '../../hooks/use-run-action';
 import { useServices } from '../../hooks/use-services';
 import type { Localization } from '../../i18n/localization';
@@ -36,7 +37,8 @@ function describeDeletion(
 
 function RiderActions({ balance, allowLeaving }: RiderContentProps & { allowLeaving: () => void }) {
   const { t } = useTranslation();
-  const { commuteRules, localization, nativeUi, riders } = useServices();
+  const { commuteRules, localization, riders } = useServices();
+  const confirm = useConfirm();
   const runAction = useRunAction();
   const { id, name, isArchived } = balance.rider;
 
@@ -48,13 +50,13 @@ function RiderActions({ balance, allowLeaving }: RiderContentProps & { allowLeav
 
   async function confirmDeletion() {
     const ruleCount = commuteRules.getRules().filter((rule) => rule.riderIds.includes(id)).length;
-    const actionId = await nativeUi.showDialog({
+    const isConfirmed = await confirm({
       title: t('rider.deletion.title', { name }),
       message: describeDeletion(balance, ruleCount, localization),
-      actions: [{ id: 'delete', label: t('common.delete'), isDestructive: true }],
-      cancelLabel: t('common.cancel'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
     });
-    if (actionId === 'delete') {
+    if (isConfirmed) {
       await runAction(() => {
         riders.deleteRider(id);
         showToast(t('rider.deletion.done', { name }), { id });

@@ -8,15 +8,17 @@ import { RowLayout } from '../../components/row-layout';
 import { SectionHeader } from '../../components/section-header';
 import { Text } from '../../components/text';
 import type { Payment } from '../../domain/rider';
+import { getRiderPath } from '../../hooks/route-paths';
+import { useConfirm } from '../../hooks/use-confirm';
 import { useFormat } from '../../hooks/use-format';
 import { useRunAction } from '../../hooks/use-run-action';
 import { useServices } from '../../hooks/use-services';
-import { getRiderPath } from './rider-path';
 
 function PaymentRow({ payment }: { payment: Payment }) {
   const { t } = useTranslation();
   const { formatCents, formatDate } = useFormat();
-  const { nativeUi, payments } = useServices();
+  const { payments } = useServices();
+  const confirm = useConfirm();
   const runAction = useRunAction();
   const description = {
     amount: formatCents(payment.amountCents),
@@ -24,13 +26,13 @@ function PaymentRow({ payment }: { payment: Payment }) {
   };
 
   async function confirmUndo() {
-    const actionId = await nativeUi.showDialog({
+    const isConfirmed = await confirm({
       title: t('rider.payment.undoTitle'),
       message: t('rider.payment.undoMessage', description),
-      actions: [{ id: 'undo', label: t('rider.payment.undo'), isDestructive: true }],
-      cancelLabel: t('common.cancel'),
+      confirmLabel: t('rider.payment.undo'),
+      isDestructive: true,
     });
-    if (actionId === 'undo') {
+    if (isConfirmed) {
       await runAction(() => payments.deletePayment(payment.id));
     }
   }

@@ -12,11 +12,12 @@ import { TextField } from '../../components/text-field';
 import { showToast } from '../../components/toast';
 import { parseNumberInput } from '../../domain/number-input';
 import { roundToCents } from '../../domain/rounding';
+import { getRiderPath } from '../../hooks/route-paths';
 import { useFormat } from '../../hooks/use-format';
 import { useGuardedForm } from '../../hooks/use-guarded-form';
+import { usePickDateTime } from '../../hooks/use-pick-date-time';
 import { useRunAction } from '../../hooks/use-run-action';
 import { useServices } from '../../hooks/use-services';
-import { getRiderPath } from './rider-path';
 import { RiderRoute, type RiderContentProps } from './rider-route';
 
 const UNDO_DURATION_MS = 6000;
@@ -63,7 +64,8 @@ function BalancePreview({
 function PaymentContent({ balance }: RiderContentProps) {
   const { t } = useTranslation();
   const { formatCents, formatDay, formatDecimal } = useFormat();
-  const { clock, nativeUi, payments } = useServices();
+  const { clock, payments } = useServices();
+  const pickDateTime = usePickDateTime();
   const runAction = useRunAction();
   const { rider } = balance;
   // The saved payment must not change the preview while the screen closes.
@@ -77,7 +79,6 @@ function PaymentContent({ balance }: RiderContentProps) {
     const amountCents = parseAmountCents(amount);
     const id = payments.recordPayment({ riderId: rider.id, amountCents, paidAtMs });
     const undoPayment = () => runAction(() => payments.deletePayment(id));
-    nativeUi.playHaptic('success');
     showToast(t('rider.payment.recorded', { amount: formatCents(amountCents), name: rider.name }), {
       id,
       durationMs: UNDO_DURATION_MS,
@@ -85,45 +86,37 @@ function PaymentContent({ balance }: RiderContentProps) {
     });
   }
 
-  const { form, submit } = useGuardedForm({
+  const form = useGuardedForm({
     initialValues,
-    validate({ amount }) {
-      const { error } = parseNumberInput('payment', amount);
-      return error === null ? {} : { amount: t(error) };
-    },
+    validate: ({ amount }) => ({ amount: parseNumberInput('payment', amount).error }),
     onSave: savePayment,
     onSaved: () => router.dismissTo(getRiderPath(rider.id)),
   });
 
   async function pickDate() {
-    const paidAtMs = await nativeUi.pickDateTime({
+    const paidAtMs = await pickDateTime({
       mode: 'date',
       title: t('rider.payment.date'),
       initialTimeMs: form.values.paidAtMs,
       maximumTimeMs: clock.getTimeMs(),
-      confirmLabel: t('common.done'),
-      cancelLabel: t('common.cancel'),
     });
     if (paidAtMs !== null) {
-      await form.setFieldValue('paidAtMs', paidAtMs);
+      form.changeValues({ paidAtMs });
     }
   }
 
   return (
     <FormScreen
       title={t('rider.payment.title', { name: rider.name })}
-      footer={<Button label={t('rider.payment.save')} onPress={submit} />}
+      footer={<Button label={t('rider.payment.save')} onPress={form.submit} />}
     >
       <TextField
+        {...form.getFieldProps('amount')}
         label={t('rider.payment.amount')}
         unit="€"
         isDecimal
         selectTextOnFocus
         autoFocus={balanceCents <= 0}
-        value={form.values.amount}
-        onChangeText={form.handleChange('amount')}
-        onBlur={() => form.setFieldTouched('amount', form.dirty)}
-        error={form.touched.amount ? form.errors.amount : undefined}
       />
       <PickerField
         label={t('rider.payment.date')}

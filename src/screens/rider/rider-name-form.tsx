@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,16 +20,14 @@ export function RiderNameForm({ rider, renderActions }: RiderNameFormProps) {
   const { t } = useTranslation();
   const { riders } = useServices();
 
-  const { form, submit, allowLeaving } = useGuardedForm({
+  const { getFieldProps, submit, allowLeaving } = useGuardedForm({
     initialValues: { name: rider?.name ?? '' },
     validate({ name }) {
       const otherRiders = riders.getRiders().filter(({ id }) => id !== rider?.id);
-      const { error } = parseRiderName(name, otherRiders);
-      return error === null ? {} : { name: t(error) };
+      return { name: parseRiderName(name, otherRiders).error };
     },
     onSave: ({ name }) =>
       rider === null ? riders.addRider(name) : riders.renameRider(rider.id, name),
-    onSaved: () => router.back(),
   });
 
   return (
@@ -39,15 +36,13 @@ export function RiderNameForm({ rider, renderActions }: RiderNameFormProps) {
       footer={<Button label={t('common.save')} onPress={submit} />}
     >
       <TextField
+        {...getFieldProps('name')}
         label={t('rider.form.name')}
         autoFocus={rider === null}
         autoCapitalize="words"
         autoCorrect={false}
-        returnKeyType="done"
-        value={form.values.name}
-        onChangeText={form.handleChange('name')}
+        enterKeyHint="done"
         onSubmitEditing={submit}
-        error={form.submitCount > 0 ? form.errors.name : undefined}
       />
       {renderActions?.(allowLeaving)}
     </FormScreen>

@@ -13,13 +13,13 @@ import { ListCard } from '../../components/card';
 import { EmptyState } from '../../components/empty-state';
 import { ListRow } from '../../components/list-row';
 import { Screen } from '../../components/screen';
+import { getRiderPath } from '../../hooks/route-paths';
 import { useFormat } from '../../hooks/use-format';
 import { useQuery } from '../../hooks/use-query';
 import { useRunAction } from '../../hooks/use-run-action';
 import { useServices } from '../../hooks/use-services';
 import { PaymentRequestCard } from './payment-request-card';
 import { buildRequestText, type PaymentRequest } from './payment-request-text';
-import { getRiderPath } from './rider-path';
 import { RiderRoute, type RiderContentProps } from './rider-route';
 import { UnpricedTripsBanner } from './unpriced-trips-banner';
 

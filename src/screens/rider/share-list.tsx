@@ -8,6 +8,7 @@ import { SectionHeader } from '../../components/section-header';
 import { Text } from '../../components/text';
 import { joinLabels, Touchable } from '../../components/touchable';
 import type { Statement, StatementTrip } from '../../domain/statement';
+import { getTripPath } from '../../hooks/route-paths';
 import { useFormat } from '../../hooks/use-format';
 import { useServices } from '../../hooks/use-services';
 import { formatShare } from './statement-text';
@@ -26,7 +27,7 @@ function ShareRow({ trip }: { trip: StatementTrip }) {
   return (
     <Touchable
       label={joinLabels(date, share, details)}
-      onPress={() => router.push(`/trip/${encodeURIComponent(trip.tripId)}`)}
+      onPress={() => router.push(getTripPath(trip.tripId))}
     >
       <RowLayout>
         <View style={styles.firstLine}>

@@ -24,8 +24,8 @@ export function getSummaryLines(statement: Statement, { t, formatters }: Localiz
       ...(paidCents === 0 ? [] : [createLine(t('rider.statement.paid'), -paidCents)]),
     ],
     total: createLine(
-      t(openCents < 0 ? 'rider.statement.creditBalance' : 'rider.statement.open'),
-      openCents,
+      t(openCents < 0 ? 'rider.statement.credit' : 'rider.statement.open'),
+      Math.abs(openCents),
     ),
   };
 }

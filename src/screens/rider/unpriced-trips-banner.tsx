@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/banner';
 import type { DetailedBalance } from '../../domain/balance';
+import { getTripPath } from '../../hooks/route-paths';
 
 export function UnpricedTripsBanner({ balance }: { balance: DetailedBalance }) {
   const { t } = useTranslation();
@@ -18,7 +19,7 @@ export function UnpricedTripsBanner({ balance }: { balance: DetailedBalance }) {
       message={t('rider.unpriced.message', { count })}
       action={{
         label: t('rider.unpriced.action', { count }),
-        onPress: () => router.push(`/trip/${encodeURIComponent(unpricedTripId)}/edit`),
+        onPress: () => router.push(`${getTripPath(unpricedTripId)}/edit`),
       }}
     />
   );

@@ -11,6 +11,7 @@ import { Text } from '../../components/text';
 import { spacing } from '../../components/theme';
 import { joinLabels, Touchable } from '../../components/touchable';
 import { isSettled, type DetailedBalance } from '../../domain/balance';
+import { getRiderPath } from '../../hooks/route-paths';
 import { useFormat } from '../../hooks/use-format';
 import { useServices } from '../../hooks/use-services';
 
@@ -57,7 +58,7 @@ export function BalanceRow({ balance, largestCents }: BalanceRowProps) {
   return (
     <Touchable
       label={joinLabels(rider.name, pill?.label ?? amount, activity, archivedNote, warning)}
-      onPress={() => router.push(`/rider/${encodeURIComponent(rider.id)}`)}
+      onPress={() => router.push(getRiderPath(rider.id))}
     >
       <RowLayout leading={<Avatar name={rider.name} />}>
         <View style={styles.lines}>

@@ -17,9 +17,9 @@ export function ReviewCard() {
   if (reviewCount === 0) {
     return null;
   }
-  const title = t('riders.review.title', { count: reviewCount });
-  const subtitle = t('riders.review.subtitle');
-  const action = t('riders.review.action');
+  const title = t('review.tripCount', { count: reviewCount });
+  const subtitle = t('review.question');
+  const action = t('review.title');
 
   return (
     <ListCard>

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useFormik } from 'formik';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,9 +16,9 @@ import { toRuleInput, validateRuleForm, type RuleFormValues } from '../../domain
 import { parseNumberInput } from '../../domain/number-input';
 import { getMinimumRiderCount } from '../../domain/rider';
 import { useFormat } from '../../hooks/use-format';
-import { useRiderPicker } from '../../hooks/use-rider-picker';
+import { useRiderForm } from '../../hooks/use-rider-form';
+import { useServices } from '../../hooks/use-services';
 import { useSingleSubmit } from '../../hooks/use-single-submit';
-import { useUnsavedChangesGuard } from '../../hooks/use-unsaved-changes-guard';
 import { DetectionBanner } from './detection-banner';
 import { TimeField } from './time-field';
 import { useRuleActions } from './use-rule-actions';
@@ -47,84 +46,88 @@ function useToleranceHint(distanceText: string): string {
 
 export function RuleForm({ initialValues, ruleId }: RuleFormProps) {
   const { t } = useTranslation();
-  const { saveRule, deleteRule } = useRuleActions();
-  const { values, touched, dirty, submitCount, setFieldValue, setFieldTouched, submitForm } =
-    useFormik({
-      initialValues,
-      validate: validateRuleForm,
-      onSubmit: (validValues): Promise<void> =>
-        closeAfter(() => saveRule(toRuleInput(validValues), ruleId)),
-    });
-  const allowLeaving = useUnsavedChangesGuard(dirty);
-  const closeAfter = useSingleSubmit(async (action: () => Promise<boolean>) => {
-    const hasSucceeded = await action();
-    if (hasSucceeded) {
-      allowLeaving();
-      router.back();
-    }
-    return hasSucceeded;
-  });
-  const pickerProps = useRiderPicker(
-    { riderIds: values.riderIds, riderCount: getMinimumRiderCount(values.riderIds) },
-    ({ riderIds }) => setFieldValue('riderIds', riderIds),
-  );
-  const toleranceHint = useToleranceHint(values.distance);
-  const errors = validateRuleForm(values);
-  const hasSubmitted = submitCount > 0;
+  const { commuteRules } = useServices();
+  const { offerRuleForUnreviewedTrips, deleteRule } = useRuleActions();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const distanceFieldRef = useRef<TextFieldHandle>(null);
 
-  /** On a small screen, the first invalid field may be out of view. */
-  function submitAndRevealError() {
-    if (errors.riderIds || errors.weekdays) {
-      scrollRef.current?.scrollTo({ y: 0 });
-    } else if (errors.distance) {
-      distanceFieldRef.current?.focus();
+  const form = useRiderForm({
+    initialValues: {
+      ...initialValues,
+      riderCount: getMinimumRiderCount(initialValues.riderIds),
+      newRiderName: '',
+    },
+    validate(values) {
+      const errors = validateRuleForm(values);
+      return values.newRiderName.trim() === '' ? errors : { ...errors, riderIds: null };
+    },
+    onInvalid(errors) {
+      if (errors.riderIds || errors.weekdays) {
+        scrollRef.current?.scrollTo({ y: 0 });
+      } else if (errors.distance) {
+        distanceFieldRef.current?.focus();
+      }
+    },
+    onSave: ({ weekdays, startMinute, endMinute, distance, riderIds }) =>
+      commuteRules.saveRule(
+        toRuleInput({ weekdays, startMinute, endMinute, distance, riderIds }),
+        ruleId,
+      ),
+    async onSaved(savedId) {
+      await offerRuleForUnreviewedTrips(savedId);
+      router.back();
+    },
+  });
+  const { values, changeValues, getError } = form;
+  const toleranceHint = useToleranceHint(values.distance);
+
+  const deleteAndClose = useSingleSubmit(async (id: string) => {
+    const isDeleted = await deleteRule(id);
+    if (isDeleted) {
+      form.allowLeaving();
+      router.back();
     }
-    void submitForm();
-  }
+    return isDeleted;
+  });
 
   return (
     <FormScreen
       title={ruleId === undefined ? t('rules.editor.newTitle') : t('rules.editor.editTitle')}
-      footer={<Button label={t('rules.editor.save')} onPress={submitAndRevealError} />}
+      footer={<Button label={t('rules.editor.save')} onPress={form.submit} />}
       scrollRef={scrollRef}
     >
       <SectionHeader title={t('rules.editor.riders')} />
       <View>
-        <RiderPicker {...pickerProps} hasStepper={false} />
-        <FieldMessage error={hasSubmitted && errors.riderIds ? t(errors.riderIds) : undefined} />
+        <RiderPicker {...form.pickerProps} hasStepper={false} />
+        <FieldMessage error={getError('riderIds')} />
       </View>
       <SectionHeader title={t('rules.editor.trips')} />
       <WeekdayPicker
         weekdays={values.weekdays}
-        onChange={(weekdays) => setFieldValue('weekdays', weekdays)}
-        error={errors.weekdays && t(errors.weekdays)}
+        onChange={(weekdays) => changeValues({ weekdays })}
+        error={getError('weekdays')}
       />
       <Columns>
         <TimeField
           label={t('rules.editor.startTime')}
           minuteOfDay={values.startMinute}
-          onChange={(minuteOfDay) => setFieldValue('startMinute', minuteOfDay)}
+          onChange={(startMinute) => changeValues({ startMinute })}
         />
         <TimeField
           label={t('rules.editor.endTime')}
           minuteOfDay={values.endMinute}
-          onChange={(minuteOfDay) => setFieldValue('endMinute', minuteOfDay)}
-          error={errors.endMinute && t(errors.endMinute)}
+          onChange={(endMinute) => changeValues({ endMinute })}
+          error={getError('endMinute')}
           hint={values.endMinute < values.startMinute ? t('rules.editor.nextDay') : undefined}
         />
       </Columns>
       <TextField
         ref={distanceFieldRef}
         label={t('rules.editor.distance')}
-        value={values.distance}
-        onChangeText={(text) => setFieldValue('distance', text)}
-        onBlur={() => setFieldTouched('distance')}
+        {...form.getFieldProps('distance')}
         isDecimal
         placeholder="0"
         unit="km"
-        error={touched.distance && errors.distance ? t(errors.distance) : undefined}
         hint={toleranceHint}
       />
       <DetectionBanner />
@@ -132,7 +135,7 @@ export function RuleForm({ initialValues, ruleId }: RuleFormProps) {
         <Button
           label={t('rules.editor.delete')}
           variant="destructive"
-          onPress={() => closeAfter(() => deleteRule(ruleId))}
+          onPress={() => deleteAndClose(ruleId)}
         />
       )}
     </FormScreen>

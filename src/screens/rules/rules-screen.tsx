@@ -12,6 +12,7 @@ import { Screen } from '../../components/screen';
 import { Text } from '../../components/text';
 import type { CommuteRule } from '../../domain/commute-rule';
 import { getRiderNames, type Rider } from '../../domain/rider';
+import { getRulePath } from '../../hooks/route-paths';
 import { useFormat } from '../../hooks/use-format';
 import { useQuery } from '../../hooks/use-query';
 import { useServices } from '../../hooks/use-services';
@@ -33,7 +34,7 @@ function RuleRow({ rule, riders }: { rule: CommuteRule; riders: Rider[] }) {
       title={formatWeekdays(rule.weekdays)}
       subtitle={`${timeWindow} · ${distance}\n${names}`}
       hasChevron
-      onPress={() => router.navigate({ pathname: '/rules/[id]', params: { id: rule.id } })}
+      onPress={() => router.navigate(getRulePath(rule.id))}
     />
   );
 }

@@ -1,8 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { PickerField } from '../../components/picker-field';
 import { getMinuteOfDay, getReferenceTimeMs } from '../../domain/time-of-day';
-import { useServices } from '../../hooks/use-services';
+import { usePickDateTime } from '../../hooks/use-pick-date-time';
 import { useRuleFormat } from './use-rule-format';
 
 interface TimeFieldProps {
@@ -14,17 +12,14 @@ interface TimeFieldProps {
 }
 
 export function TimeField({ minuteOfDay, onChange, ...fieldProps }: TimeFieldProps) {
-  const { t } = useTranslation();
-  const { nativeUi } = useServices();
+  const pickDateTime = usePickDateTime();
   const { formatMinuteOfDay } = useRuleFormat();
 
   async function pickTime() {
-    const timeMs = await nativeUi.pickDateTime({
+    const timeMs = await pickDateTime({
       mode: 'time',
       title: fieldProps.label,
       initialTimeMs: getReferenceTimeMs({ minuteOfDay }),
-      confirmLabel: t('common.done'),
-      cancelLabel: t('common.cancel'),
     });
     if (timeMs !== null) {
       onChange(getMinuteOfDay(timeMs));

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,12 +11,9 @@ import { MissingTripScreen } from '../../components/missing-trip-screen';
 import { RiderPicker } from '../../components/rider-picker';
 import { isSameSelection, type RiderSelection } from '../../domain/rider';
 import type { Trip } from '../../domain/trip';
-import { useQuery } from '../../hooks/use-query';
-import { useRiderPicker } from '../../hooks/use-rider-picker';
-import { useServices } from '../../hooks/use-services';
+import { useRiderForm } from '../../hooks/use-rider-form';
 import { useSetRiders } from '../../hooks/use-set-riders';
-import { useSingleSubmit } from '../../hooks/use-single-submit';
-import { useUnsavedChangesGuard } from '../../hooks/use-unsaved-changes-guard';
+import { useTripsById } from '../../hooks/use-trips-by-id';
 import { BalanceChanges } from './balance-changes';
 import { TripSummary } from './trip-summary';
 
@@ -41,46 +38,28 @@ function SetRidersForm({ trips }: { trips: Trip[] }) {
   const { t } = useTranslation();
   const setRiders = useSetRiders();
   const [sharedSelection] = useState(() => getSharedSelection(trips));
-  const initialSelection = sharedSelection ?? DRIVER_ONLY;
-  const [selection, setSelection] = useState(initialSelection);
-  const pickerProps = useRiderPicker(selection, setSelection);
-  const allowLeaving = useUnsavedChangesGuard(!isSameSelection(selection, initialSelection));
-
-  const saveRiders = useSingleSubmit(async () => {
-    const isSaved = await setRiders(trips, selection);
-    if (isSaved) {
-      allowLeaving();
-      router.back();
-    }
-    return isSaved;
+  const { values, pickerProps, submit } = useRiderForm({
+    initialValues: { ...(sharedSelection ?? DRIVER_ONLY), newRiderName: '' },
+    onSave: ({ riderCount, riderIds }) => setRiders(trips, { riderCount, riderIds }),
   });
 
   return (
     <FormScreen
       title={t('review.setRiders')}
-      footer={<Button label={t('common.save')} onPress={saveRiders} />}
+      footer={<Button label={t('common.save')} onPress={submit} />}
     >
-      <TripSummary trips={trips} riderCount={selection.riderCount} />
+      <TripSummary trips={trips} riderCount={values.riderCount} />
       <RiderPicker {...pickerProps} />
       {sharedSelection === null && (
         <Banner icon={Info} tone="neutral" message={t('review.riders.mixed')} />
       )}
-      <BalanceChanges trips={trips} selection={selection} riders={pickerProps.riders} />
+      <BalanceChanges trips={trips} selection={values} riders={pickerProps.riders} />
     </FormScreen>
   );
 }
 
-/** The route parameter `ids` is a JSON array, because an imported id may contain any separator. */
 export function SetRidersScreen() {
   const { ids = '' } = useLocalSearchParams<{ ids?: string }>();
-  const { trips: tripService } = useServices();
-  const trips = useQuery(
-    (idsJson) => parseIds(idsJson).flatMap((id) => tripService.getTrip(id) ?? []),
-    ids,
-  );
-  return trips.length > 0 ? (
-    <SetRidersForm trips={trips} />
-  ) : (
-    <MissingTripScreen onOpenHistory={() => router.dismissTo('/history')} />
-  );
+  const trips = useTripsById(parseIds(ids));
+  return trips.length > 0 ? <SetRidersForm trips={trips} /> : <MissingTripScreen />;
 }

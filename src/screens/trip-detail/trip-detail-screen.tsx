@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { MissingTripScreen } from '../../components/missing-trip-screen';
@@ -15,7 +15,7 @@ export function TripDetailScreen() {
   const trip = storedTrip ?? deletedTrip;
 
   if (trip === null) {
-    return <MissingTripScreen onOpenHistory={() => router.dismissTo('/history')} />;
+    return <MissingTripScreen />;
   }
   return <TripDetail trip={trip} onDeleting={() => setDeletedTrip(trip)} />;
 }

@@ -6,8 +6,8 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/button';
 import { Banner } from '../../components/banner';
+import { Button } from '../../components/button';
 import { ListCard } from '../../components/card';
 import { ListRow } from '../../components/list-row';
 import { Screen } from '../../components/screen';
@@ -15,7 +15,9 @@ import { TextButton } from '../../components/text-button';
 import { showToast } from '../../components/toast';
 import { getGuestCount, getRiderNames } from '../../domain/rider';
 import type { Trip } from '../../domain/trip';
+import { getSetRidersPath, getTripPath } from '../../hooks/route-paths';
 import { useBalanceNotice } from '../../hooks/use-balance-notice';
+import { useConfirm } from '../../hooks/use-confirm';
 import { useDeleteTrips } from '../../hooks/use-delete-trips';
 import { useFormat } from '../../hooks/use-format';
 import { useQuery } from '../../hooks/use-query';
@@ -36,6 +38,7 @@ export function TripDetail({ trip, onDeleting }: TripDetailProps) {
   const { t } = useTranslation();
   const { clock, localization, nativeUi, riders, shareSheet, trips } = useServices();
   const { formatDay } = useFormat();
+  const confirm = useConfirm();
   const runAction = useRunAction();
   const deleteTrips = useDeleteTrips();
   const getBalanceNotice = useBalanceNotice();
@@ -51,26 +54,26 @@ export function TripDetail({ trip, onDeleting }: TripDetailProps) {
   }
 
   function openEditForm() {
-    router.push({ pathname: '/trip/[id]/edit', params: { id: trip.id } });
+    router.push(`${getTripPath(trip.id)}/edit`);
   }
 
   const repeatTrip = useSingleSubmit(() =>
     runAction(() => {
       const id = trips.repeatTrip(trip.id);
       nativeUi.playHaptic('success');
-      router.replace({ pathname: '/trip/[id]', params: { id } });
+      router.replace(getTripPath(id));
       showToast(t('trip.detail.repeated'));
     }),
   );
 
   const confirmDeletion = useSingleSubmit(async () => {
-    const actionId = await nativeUi.showDialog({
+    const isConfirmed = await confirm({
       title: t('trip.detail.deleteTitle'),
       message: getBalanceNotice([trip], []),
-      actions: [{ id: 'delete', label: t('common.delete'), isDestructive: true }],
-      cancelLabel: t('common.cancel'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
     });
-    if (actionId === null) {
+    if (!isConfirmed) {
       return false;
     }
     onDeleting();
@@ -104,9 +107,9 @@ export function TripDetail({ trip, onDeleting }: TripDetailProps) {
         <ListRow
           icon={Users}
           title={describeRiders()}
-          subtitle={trip.needsReview ? t('trip.detail.reviewPrompt') : undefined}
+          subtitle={trip.needsReview ? t('review.question') : undefined}
           hasChevron
-          onPress={openEditForm}
+          onPress={() => router.push(getSetRidersPath([trip]))}
         />
         {trip.note !== null && <ListRow icon={StickyNote} title={trip.note} />}
         <ListRow icon={Repeat} title={t('trip.detail.repeat')} tone="accent" onPress={repeatTrip} />

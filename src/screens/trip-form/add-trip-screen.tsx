@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { getTripPath } from '../../hooks/route-paths';
 import { useServices } from '../../hooks/use-services';
 import { TripForm } from './trip-form';
 
@@ -9,7 +10,7 @@ export function AddTripScreen() {
     <TripForm
       trip={null}
       onSave={trips.createTrip}
-      onSaved={(id) => router.replace({ pathname: '/trip/[id]', params: { id } })}
+      onSaved={(id) => router.replace(getTripPath(id))}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
 import { MissingTripScreen } from '../../components/missing-trip-screen';
 import { useQuery } from '../../hooks/use-query';
@@ -11,16 +11,7 @@ export function EditTripScreen() {
   const trip = useQuery(trips.getTrip, id);
 
   if (trip === null) {
-    return <MissingTripScreen onOpenHistory={() => router.dismissTo('/history')} />;
+    return <MissingTripScreen />;
   }
-  return (
-    <TripForm
-      trip={trip}
-      onSave={(input) => {
-        trips.updateTrip(id, input);
-        return id;
-      }}
-      onSaved={() => router.back()}
-    />
-  );
+  return <TripForm trip={trip} onSave={(input) => trips.updateTrip(id, input)} />;
 }

@@ -6,7 +6,7 @@ import type { TripNumberField } from '../../domain/trip-form';
 import { useFormat } from '../../hooks/use-format';
 import type { TripFormState } from './use-trip-form';
 
-/** The minimum and maximum decimal count of a prefilled value. Three would make a distance ambiguous. */
+/** The minimum and maximum for a prefilled value. Three would make a distance ambiguous. */
 const DECIMAL_COUNTS = { distance: [0, 2], consumption: [1, 2], price: [2, 3] } as const;
 
 interface NumberFieldProps {
@@ -20,27 +20,23 @@ interface NumberFieldProps {
 export function NumberField({ form, field, ...fieldProps }: NumberFieldProps) {
   const { t } = useTranslation();
   const { formatDecimal } = useFormat();
-  const { values, touched, submitCount, setFieldValue, setFieldTouched } = form.formik;
+  const typedText = form.values[field];
   const [minimumDecimalCount, maximumDecimalCount] = DECIMAL_COUNTS[field];
   const prefilledValue = form.prefill[field];
   const prefilledText =
     prefilledValue === null
       ? ''
       : formatDecimal(prefilledValue, minimumDecimalCount, maximumDecimalCount);
-  const error = form.errors[field];
-  const isErrorVisible = submitCount > 0 || (touched[field] && values[field] !== null);
 
   return (
     <TextField
       {...fieldProps}
+      {...form.getFieldProps(field)}
       label={t(`trip.form.${field}`)}
-      value={values[field] ?? prefilledText}
-      error={error && isErrorVisible ? t(error) : undefined}
+      value={typedText ?? prefilledText}
       isDecimal
       placeholder={formatDecimal(0, minimumDecimalCount)}
-      selectTextOnFocus={values[field] === null}
-      onChangeText={(text) => setFieldValue(field, text)}
-      onBlur={() => setFieldTouched(field)}
+      selectTextOnFocus={typedText === null}
     />
   );
 }

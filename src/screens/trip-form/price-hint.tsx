@@ -13,14 +13,14 @@ export function PriceHint({ form }: { form: TripFormState }) {
   const { t } = useTranslation();
   const { clock, nativeUi } = useServices();
   const { formatDay, formatPrice } = useFormat();
-  const { currentPrice, prefill, formik } = form;
+  const { currentPrice, prefill, values } = form;
   const hasServicePrice = [currentPrice?.priceSource, prefill.priceSource].some(
     (source) => source === 'live' || source === 'cached',
   );
 
   function getHint(): string | null {
     if (currentPrice === null) {
-      const isSuperPlus = formik.values.fuelType === 'superplus';
+      const isSuperPlus = values.fuelType === 'superplus';
       const key = isSuperPlus ? 'trip.form.noSuperPlusPrice' : 'trip.form.noPrice';
       return prefill.price === null ? t(key) : null;
     }

@@ -8,64 +8,34 @@ import { RiderPicker } from '../../components/rider-picker';
 import { SegmentedControl } from '../../components/segmented-control';
 import { Text } from '../../components/text';
 import { TextField, type TextFieldHandle } from '../../components/text-field';
-import type { Trip, TripInput } from '../../domain/trip';
 import { FUEL_TYPES, type FuelType } from '../../domain/vehicle';
 import { useBalanceNotice } from '../../hooks/use-balance-notice';
-import { useRiderPicker } from '../../hooks/use-rider-picker';
-import { useRunAction } from '../../hooks/use-run-action';
-import { useServices } from '../../hooks/use-services';
-import { useSingleSubmit } from '../../hooks/use-single-submit';
-import { useUnsavedChangesGuard } from '../../hooks/use-unsaved-changes-guard';
 import { CostPreview } from './cost-preview';
 import { NumberField } from './number-field';
 import { PriceHint } from './price-hint';
 import { StartTimeField } from './start-time-field';
-import { useTripForm } from './use-trip-form';
+import { useTripForm, type TripFormOptions } from './use-trip-form';
 
-interface TripFormProps {
-  /** Null when the form adds a trip. */
-  trip: Trip | null;
-  /** Stores the trip and returns its id. */
-  onSave: (input: TripInput) => string;
-  onSaved: (tripId: string) => void;
-}
-
-export function TripForm({ trip, onSave, onSaved }: TripFormProps) {
+export function TripForm<Result>(props: TripFormOptions<Result>) {
+  const { trip } = props;
   const { t } = useTranslation();
-  const { nativeUi } = useServices();
-  const runAction = useRunAction();
   const getBalanceNotice = useBalanceNotice();
   const distanceRef = useRef<TextFieldHandle>(null);
   const consumptionRef = useRef<TextFieldHandle>(null);
   const priceRef = useRef<TextFieldHandle>(null);
 
-  const form = useTripForm(trip);
-  const { values, dirty, setFieldValue, setValues, submitForm } = form.formik;
-  const allowLeaving = useUnsavedChangesGuard(dirty);
-  const riderPicker = useRiderPicker(values, (selection) => setValues({ ...values, ...selection }));
+  const form = useTripForm(props, (errors) => {
+    const invalidFieldRef =
+      (errors.distance && distanceRef) ?? (errors.consumption && consumptionRef) ?? priceRef;
+    invalidFieldRef.current?.focus();
+  });
+  const { values, changeValues } = form;
   const balanceNotice = trip && form.input && getBalanceNotice([trip], [form.input]);
 
   function selectFuelType(fuelType: FuelType) {
     // A price field that the user emptied takes the new fuel type's price again.
-    void setValues({ ...values, fuelType, price: values.price || null });
+    changeValues({ fuelType, price: values.price || null });
   }
-
-  const saveTrip = useSingleSubmit(async () => {
-    const { input, errors } = form;
-    if (input === null) {
-      const invalidFieldRef =
-        (errors.distance && distanceRef) ?? (errors.consumption && consumptionRef) ?? priceRef;
-      invalidFieldRef.current?.focus();
-      await submitForm();
-      return false;
-    }
-    return runAction(() => {
-      const tripId = onSave(input);
-      nativeUi.playHaptic('success');
-      allowLeaving();
-      onSaved(tripId);
-    });
-  });
 
   return (
     <FormScreen
@@ -78,7 +48,7 @@ export function TripForm({ trip, onSave, onSaved }: TripFormProps) {
             </Text>
           )}
           <CostPreview input={form.input} />
-          <Button label={t('trip.form.save')} onPress={saveTrip} />
+          <Button label={t('trip.form.save')} onPress={form.submit} />
         </>
       }
     >
@@ -86,10 +56,10 @@ export function TripForm({ trip, onSave, onSaved }: TripFormProps) {
         <NumberField ref={distanceRef} form={form} field="distance" unit="km" autoFocus={!trip} />
         <StartTimeField
           timeMs={values.startedAtMs}
-          onChange={(timeMs) => setFieldValue('startedAtMs', timeMs)}
+          onChange={(startedAtMs) => changeValues({ startedAtMs })}
         />
       </Columns>
-      <RiderPicker {...riderPicker} />
+      <RiderPicker {...form.pickerProps} />
       <SegmentedControl
         label={t('trip.form.fuelType')}
         options={FUEL_TYPES.map((value) => ({ value, label: t(`common.fuelType.${value}`) }))}
@@ -113,11 +83,10 @@ export function TripForm({ trip, onSave, onSaved }: TripFormProps) {
       </Columns>
       <PriceHint form={form} />
       <TextField
+        {...form.getFieldProps('note')}
         label={t('trip.form.note')}
         placeholder={t('trip.form.optional')}
-        value={values.note}
         multiline
-        onChangeText={(text) => setFieldValue('note', text)}
       />
     </FormScreen>
   );
