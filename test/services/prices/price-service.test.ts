@@ -181,6 +181,15 @@ describe('request limit', () => {
     expect(await createServices(ports).prices.refreshPrices()).toBe('rateLimited');
   });
 
+  test('counts a request that a process kill interrupts', async () => {
+    const { services, ports } = createTestServices();
+    ports.priceServer.behavior = 'unresponsive';
+    void services.prices.refreshPrices(ports.position.coordinates);
+    ports.priceServer.behavior = 'available';
+
+    expect(await createServices(ports).prices.refreshPrices()).toBe('rateLimited');
+  });
+
   test('does not block after the clock was set back by a day', async () => {
     const { prices, ports } = await createServicesWithSnapshot();
     ports.clock.setTime(ports.clock.getTimeMs() - DAY_MS);
