@@ -13,14 +13,17 @@ const IS_STORED = `(
     SELECT 1 FROM merged_trips AS merged JOIN visible_trips AS trip ON trip.id = target_trip_id
     WHERE merged.id = staged.id))`;
 
-const IS_IDENTICAL = `EXISTS (
+const HAS_SAME_COLUMNS = `EXISTS (
   SELECT 1 FROM visible_trips AS trip
   WHERE trip.id = staged.id
-    AND ${TRIP_COLUMNS.map((column) => `trip.${column} IS staged.${column}`).join(' AND ')}
-    AND (SELECT count(*) FROM trip_riders WHERE trip_id = trip.id) = json_array_length(rider_ids)
-    AND NOT EXISTS (
-      SELECT 1 FROM json_each(rider_ids) WHERE NOT EXISTS (
-        SELECT 1 FROM trip_riders WHERE trip_id = trip.id AND rider_id = value)))`;
+    AND ${TRIP_COLUMNS.map((column) => `trip.${column} IS staged.${column}`).join(' AND ')})`;
+
+const HAS_ALL_STORED_RIDERS = `NOT EXISTS (
+  SELECT 1 FROM trip_riders
+  WHERE trip_id = staged.id AND rider_id NOT IN (SELECT value FROM json_each(rider_ids)))`;
+
+const IS_IDENTICAL = `${HAS_SAME_COLUMNS} AND ${HAS_ALL_STORED_RIDERS}
+  AND (SELECT count(*) FROM trip_riders WHERE trip_id = staged.id) = json_array_length(rider_ids)`;
 
 /**
  * Collects an import's trips in an in-memory table, one short transaction per chunk. The import's
@@ -58,6 +61,20 @@ export function createTripStaging(database: Database) {
       const newCount = countTrips(`NOT ${IS_STORED}`);
       const identicalCount = countTrips(IS_IDENTICAL);
       return { newCount, identicalCount, conflictCount: countTrips() - newCount - identicalCount };
+    },
+
+    /**
+     * Names the riders `riderIds` on the stored trips that only their deletion has changed. A
+     * rider who returns with payments but without those shares would have a false credit.
+     */
+    restoreRiderLinks(riderIds: string[]): void {
+      database.run(
+        `INSERT INTO trip_riders (trip_id, rider_id)
+         SELECT staged.id, link.value FROM staged_trips AS staged, json_each(rider_ids) AS link
+         WHERE link.value IN (SELECT value FROM json_each(?))
+           AND ${HAS_SAME_COLUMNS} AND ${HAS_ALL_STORED_RIDERS}`,
+        [JSON.stringify(riderIds)],
+      );
     },
 
     /** Call it inside a transaction, after the riders are stored. Returns the written trip count. */

@@ -107,7 +107,13 @@ export function createImportService(storage: Storage, { filePicker }: Ports) {
         throw new Error('commitImport requires a completed prepareImport');
       }
       const writtenTripCount = storage.commit(() => {
+        const newRiderIds = header.riders
+          .map((rider) => rider.id)
+          .filter((id) => storage.riders.getRider(id) === null);
         mergeHeader(storage, header, resolution);
+        if (resolution === 'keep') {
+          staging.restoreRiderLinks(newRiderIds);
+        }
         return staging.mergeTrips(resolution);
       });
       cancelImport();

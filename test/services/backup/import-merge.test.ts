@@ -147,6 +147,27 @@ describe('a trip with a pending deletion', () => {
   });
 });
 
+describe('a backup from before a rider was deleted', () => {
+  test.each(['keep', 'replace'])('restores the balance with resolution=%s', async (resolution) => {
+    const { services, importText } = await createFilledFixture();
+    services.riders.deleteRider('anna');
+
+    await importText(buildBackupText(STORED_FILE), resolution);
+
+    expect(services.balances.getDetailedBalance('anna').balanceCents).toBe(130);
+  });
+
+  test('keeps the riders of a trip that was edited since', async () => {
+    const { services, importText } = await createFilledFixture();
+    services.riders.deleteRider('anna');
+    services.trips.setRiders(['trip-1'], { riderCount: 2, riderIds: [] });
+
+    await importText(buildBackupText(STORED_FILE), 'keep');
+
+    expect(services.trips.getTrip('trip-1').riderIds).toEqual([]);
+  });
+});
+
 describe('a backup from before three trips were merged', () => {
   const text = buildBackupText({ trips: buildFileTrips(3) });
   const getDistancesKm = (fixture) => fixture.getAllTrips().map((trip) => trip.distanceKm);
