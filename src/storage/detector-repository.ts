@@ -1,4 +1,9 @@
-import { INITIAL_DETECTOR_STATE, type DetectorState } from '../domain/detection/detector';
+import {
+  getDetectorStatus,
+  INITIAL_DETECTOR_STATE,
+  type DetectorState,
+  type DetectorStatus,
+} from '../domain/detection/detector';
 import type { Database } from './database';
 
 /** The only stored positions: the recent track points, and the parked position in the summary. */
@@ -15,6 +20,14 @@ export function createDetectorRepository(database: Database) {
       return row
         ? { recentFixes: JSON.parse(row.trackPoints), summary: JSON.parse(row.summary) }
         : INITIAL_DETECTOR_STATE;
+    },
+
+    /** Cheaper than `getState`, because it leaves the track points unread. */
+    getStatus(): DetectorStatus {
+      const [row] = database.queryAll<{ status: string }>(
+        "SELECT summary_json -> 'status' AS status FROM detector_state",
+      );
+      return row ? JSON.parse(row.status) : getDetectorStatus(INITIAL_DETECTOR_STATE);
     },
 
     saveState({ recentFixes, summary }: DetectorState): void {

@@ -8,7 +8,7 @@ import { createServices } from '../../src/services/create-services';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-location/next', () => ({ Location: {} }));
-jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
+jest.mock('expo-notifications', () => ({}));
 jest.mock('expo-sqlite', () => ({}));
 jest.mock('../../src/adapters/location/background-tasks');
 jest.mock('../../src/app-root', () => ({ AppRoot: jest.fn(() => null) }));

@@ -56,7 +56,6 @@ export const SIGNAL_LOSS_TIMEOUT_MS = 20 * MINUTE_MS;
 /** Background batches can arrive minutes after their last fix. */
 export const MAX_DELIVERY_DELAY_MS = 5 * MINUTE_MS;
 export const BATCH_INTERVAL_MS = 10 * SECOND_MS;
-export const REORDER_WINDOW_MS = 6 * BATCH_INTERVAL_MS;
 /** Ten minutes of events at 1 Hz. It bounds the state when one batch is very large. */
 export const MAX_RECENT_EVENT_COUNT = 600;
 /** Satellite time and an automatically set clock differ by far less. */

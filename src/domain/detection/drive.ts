@@ -3,8 +3,9 @@ import { MAX_ACCURACY_M, URBAN_SPEED_MPS } from './constants';
 import type { MotionActivity } from './events';
 import { filterFix, type FixFilter, INITIAL_FIX_FILTER, type ValidFix } from './fix-filter';
 import type { TimedPosition } from './geometry';
+import { isAtJumpTarget, isJump, isJumpBack, type Jump } from './jump-rule';
 import { advanceOdometer, createOdometer, type Odometer } from './odometer';
-import { calculateWakeUpDistanceM, type Parking } from './wake-up-rule';
+import { calculateWakeUpDistanceM, isOutsideGeofence, type Parking } from './wake-up-rule';
 
 /** One period with GPS on. A probe becomes an 'auto' trip when it meets the start rule. */
 export interface Drive {
@@ -17,6 +18,8 @@ export interface Drive {
   odometer: Odometer | null;
   /** The value to restore if the filter's accepted run turns out to be outliers. */
   odometerBeforeRun: Odometer | null;
+  /** The latest jump, for as long as a return can undo it. */
+  jump: Jump | null;
   /** A probe's positions of the last minute, oldest first. */
   samples: TimedPosition[];
 }
@@ -33,8 +36,34 @@ export function createDrive(
     filter: INITIAL_FIX_FILTER,
     odometer: null,
     odometerBeforeRun: null,
+    jump: null,
     samples: [],
   };
+}
+
+function addToOdometer(
+  { origin }: Drive,
+  odometer: Odometer | null,
+  fix: ValidFix,
+  activity: MotionActivity,
+): Odometer {
+  return odometer
+    ? advanceOdometer(odometer, fix, activity)
+    : createOdometer(fix, origin ? calculateWakeUpDistanceM(origin, fix) : 0);
+}
+
+/** The jump that a later fix can still undo, once the filter has accepted `fix`. */
+function findOpenJump({ jump, filter, odometer, origin }: Drive, fix: ValidFix): Jump | null {
+  if (jump && isAtJumpTarget(jump, fix)) {
+    return jump;
+  }
+  const previousFix = filter.accepted?.last;
+  if (!previousFix) {
+    return origin && isOutsideGeofence(origin, fix)
+      ? { from: origin, to: fix, odometerBefore: null }
+      : null;
+  }
+  return isJump(previousFix, fix) ? { from: previousFix, to: fix, odometerBefore: odometer } : null;
 }
 
 /** Filters `fix` and adds it to the odometer. */
@@ -48,17 +77,30 @@ export function measureFix(drive: Drive, fix: ValidFix, activity: MotionActivity
   if (verdict === 'outlier') {
     return { ...drive, filter };
   }
+  if (verdict === 'replaces-run') {
+    const odometer = addToOdometer(drive, drive.odometerBeforeRun, fix, activity);
+    return { ...drive, filter, odometer, jump: null, samples: [] };
+  }
 
-  const previous = verdict === 'replaces-run' ? drive.odometerBeforeRun : drive.odometer;
-  const odometer = previous
-    ? advanceOdometer(previous, fix, activity)
-    : createOdometer(fix, drive.origin ? calculateWakeUpDistanceM(drive.origin, fix) : 0);
+  const isNewRun = verdict === 'starts-run';
+  const { jump } = drive;
+  if (jump && isJumpBack(jump, fix)) {
+    return {
+      ...drive,
+      filter,
+      odometer: addToOdometer(drive, jump.odometerBefore, fix, activity),
+      odometerBeforeRun: isNewRun ? jump.odometerBefore : drive.odometerBeforeRun,
+      // `fix` can be an outlier itself, so the next fix can undo it in turn.
+      jump: { ...jump, to: fix },
+      samples: drive.samples.filter((sample) => sample.timestampMs < jump.to.timestampMs),
+    };
+  }
   return {
     ...drive,
     filter,
-    odometer,
-    odometerBeforeRun: verdict === 'continues-run' ? drive.odometerBeforeRun : previous,
-    samples: verdict === 'replaces-run' ? [] : drive.samples,
+    odometer: addToOdometer(drive, drive.odometer, fix, activity),
+    odometerBeforeRun: isNewRun ? drive.odometer : drive.odometerBeforeRun,
+    jump: findOpenJump(drive, fix),
   };
 }
 

@@ -1,4 +1,4 @@
-import { MAX_RECENT_EVENT_COUNT, REORDER_WINDOW_MS } from './constants';
+import { MAX_DELIVERY_DELAY_MS, MAX_RECENT_EVENT_COUNT } from './constants';
 import type { Drive } from './drive';
 import type { MotionEvent } from './events';
 import type { ValidFix } from './fix-filter';
@@ -62,7 +62,7 @@ export function closeWindow(window: ReorderWindow, machine: MachineState): Reord
 }
 
 /**
- * Merges a batch into the window. The window retains REORDER_WINDOW_MS of fixes and the whole
+ * Merges a batch into the window. The window retains MAX_DELIVERY_DELAY_MS of fixes and the whole
  * batch, so the preceding batch can still arrive, however long it is.
  */
 export function addEvents(
@@ -81,7 +81,7 @@ export function addEvents(
   const newestAtMs = fixes.at(-1)?.timestampMs ?? window.checkpointAtMs;
   const retainFromMs = newFixes.reduce(
     (earliestMs, fix) => Math.min(earliestMs, fix.timestampMs),
-    newFixes.length > 0 ? newestAtMs - REORDER_WINDOW_MS : -Infinity,
+    newFixes.length > 0 ? newestAtMs - MAX_DELIVERY_DELAY_MS : -Infinity,
   );
 
   let { checkpoint, checkpointAtMs } = window;

@@ -1,5 +1,4 @@
 import type { Coordinates } from '../coordinates';
-import { DISTANCE_KM_RANGE } from '../limits';
 import { type Drive, getLastMovementAtMs } from './drive';
 import type { MachineState } from './state-machine';
 
@@ -8,7 +7,7 @@ export interface RecordedTrip {
   startedAtMs: number;
   /** Never before `startedAtMs`. For a detected trip, the time of its last movement. */
   endedAtMs: number;
-  /** 0 to 2,000. A completed detected trip has at least 0.5 unless it was stopped by hand. */
+  /** A completed detected trip has at least 0.5 unless it was stopped by hand. */
   distanceKm: number;
 }
 
@@ -33,7 +32,7 @@ export function describeTrip(drive: Drive, endedAtMs: number, clockOffsetMs: num
     source: drive.kind === 'live' ? 'live' : 'auto',
     startedAtMs: drive.startedAtMs - clockOffsetMs,
     endedAtMs: Math.max(endedAtMs, drive.startedAtMs) - clockOffsetMs,
-    distanceKm: Math.min((drive.odometer?.drivenM ?? 0) / 1000, DISTANCE_KM_RANGE.maximum),
+    distanceKm: (drive.odometer?.drivenM ?? 0) / 1000,
   };
 }
 

@@ -17,7 +17,7 @@ function shiftEvents<Event extends { timestampMs: number }>(events: Event[], off
   }));
 }
 
-function namesActivity({ timestampMs, activity, confidence }: MotionEvent): boolean {
+function isUsableMotionEvent({ timestampMs, activity, confidence }: MotionEvent): boolean {
   return activity !== 'unknown' && confidence !== 'low' && Number.isFinite(timestampMs);
 }
 
@@ -36,20 +36,33 @@ export function alignBatch(
   const futureFixes = fixes.filter((fix) => fix.timestampMs > horizonMs);
   const currentFixes = fixes.filter((fix) => fix.timestampMs <= horizonMs);
 
-  let jumpMs = 0;
-  if (newestKnownMs > horizonMs && currentFixes.length > 0) {
-    const oldestMs = Math.min(...currentFixes.map((fix) => fix.timestampMs));
-    const newestMs = Math.max(newestKnownMs, ...futureFixes.map((fix) => fix.timestampMs));
-    jumpMs = newestMs + BATCH_INTERVAL_MS - oldestMs;
+  function buildBatch(clockOffsetMs: number, alignedFixes: ValidFix[]): AlignedBatch {
+    return {
+      clockOffsetMs,
+      nowMs: Math.round(input.nowMs) + clockOffsetMs,
+      fixes: alignedFixes,
+      motionEvents: shiftEvents(
+        (input.motionEvents ?? []).filter(isUsableMotionEvent),
+        clockOffsetMs,
+      ),
+    };
   }
 
-  const clockOffsetMs = previousOffsetMs + jumpMs;
-  return {
-    clockOffsetMs,
-    nowMs: Math.round(input.nowMs) + clockOffsetMs,
-    fixes: [...futureFixes, ...shiftEvents(currentFixes, jumpMs)],
-    motionEvents: shiftEvents((input.motionEvents ?? []).filter(namesActivity), clockOffsetMs),
-  };
+  if (currentFixes.length === 0) {
+    // Fixes on satellite time stay ahead of a slow clock.
+    return buildBatch(previousOffsetMs, futureFixes);
+  }
+  if (newestKnownMs <= horizonMs) {
+    // The clock is steady, so any future fix has a wrong timestamp.
+    return buildBatch(previousOffsetMs, currentFixes);
+  }
+  const oldestMs = Math.min(...currentFixes.map((fix) => fix.timestampMs));
+  const newestMs = Math.max(newestKnownMs, ...futureFixes.map((fix) => fix.timestampMs));
+  const setBackMs = newestMs + BATCH_INTERVAL_MS - oldestMs;
+  return buildBatch(previousOffsetMs + setBackMs, [
+    ...futureFixes,
+    ...shiftEvents(currentFixes, setBackMs),
+  ]);
 }
 
 /** The offset that puts `nowMs` level with `newestKnownMs` if the clock was set back since. */

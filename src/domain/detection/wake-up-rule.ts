@@ -1,8 +1,10 @@
 import { type Coordinates, roundCoordinates } from '../coordinates';
+import { SECOND_MS } from '../durations';
 import {
   GEOFENCE_RADIUS_M,
   MAX_ACCURACY_M,
   MAX_CAR_SPEED_MPS,
+  MAX_COARSE_ACCURACY_M,
   MAX_WAKE_UP_DISTANCE_M,
   MAX_WALKING_SPEED_MPS,
   PARKED_POSITION_DECIMAL_COUNT,
@@ -11,7 +13,7 @@ import {
   START_SPEED_MPS,
 } from './constants';
 import type { ValidFix } from './fix-filter';
-import { calculateDistanceM, calculateMeanSpeedMps, type TimedPosition } from './geometry';
+import { calculateDistanceM, type TimedPosition } from './geometry';
 
 /** A rounded position, with the last time at which the phone was seen near it. */
 export type Parking = TimedPosition;
@@ -24,7 +26,7 @@ function reportsDrivingSpeed(fix: ValidFix): boolean {
   return fix.accuracyM <= MAX_ACCURACY_M && (fix.speedMps ?? 0) >= START_SPEED_MPS;
 }
 
-function isOutsideGeofence(parking: Parking, fix: ValidFix): boolean {
+export function isOutsideGeofence(parking: Parking, fix: ValidFix): boolean {
   return calculateDistanceM(parking, fix) > GEOFENCE_RADIUS_M + fix.accuracyM;
 }
 
@@ -32,9 +34,21 @@ export function shouldWakeUp(parking: Parking, fix: ValidFix): boolean {
   return reportsDrivingSpeed(fix) || isOutsideGeofence(parking, fix);
 }
 
+/**
+ * The lowest speed that explains `fix`. At `parking.timestampMs` the phone can already have been
+ * `accuracyM` beyond the edge of the geofence.
+ */
+function calculateExitSpeedMps(parking: Parking, fix: ValidFix, accuracyM: number): number {
+  const distanceM = calculateDistanceM(parking, fix) - GEOFENCE_RADIUS_M - accuracyM;
+  return (distanceM * SECOND_MS) / Math.max(fix.timestampMs - parking.timestampMs, 1);
+}
+
 /** Whether the phone has left `parking` faster than on foot. */
 export function isStillDriving(parking: Parking, fix: ValidFix): boolean {
-  return reportsDrivingSpeed(fix) || calculateMeanSpeedMps(parking, fix) > MAX_WALKING_SPEED_MPS;
+  return (
+    reportsDrivingSpeed(fix) ||
+    calculateExitSpeedMps(parking, fix, fix.accuracyM) > MAX_WALKING_SPEED_MPS
+  );
 }
 
 /** The distance driven before `firstFix` while GPS was off, or 0 where that is implausible. */
@@ -44,6 +58,6 @@ export function calculateWakeUpDistanceM(parking: Parking, firstFix: ValidFix): 
   const isPlausible =
     distanceM > PARKED_POSITION_ERROR_M &&
     (isRecent || distanceM <= MAX_WAKE_UP_DISTANCE_M) &&
-    calculateMeanSpeedMps(parking, firstFix) <= MAX_CAR_SPEED_MPS;
+    calculateExitSpeedMps(parking, firstFix, MAX_COARSE_ACCURACY_M) <= MAX_CAR_SPEED_MPS;
   return isPlausible ? distanceM : 0;
 }

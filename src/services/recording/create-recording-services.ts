@@ -42,10 +42,6 @@ export function createRecordingServices(
   // Deferred, so that the batch that caused a cold start is applied before the clock is compared.
   void engine.synchronize().then(engine.applyClock);
   ports.lifecycle.subscribeToForeground(() => void runEffect(detection.refreshStatus));
-  storage.store.tinybaseStore.addValueListener('settings', () => {
-    parts.monitor.invalidatePermissions();
-    void engine.synchronize();
-  });
 
   return { recording, detection };
 }

@@ -38,7 +38,7 @@ export function createRecordingEngine(storage: Storage, { clock }: Ports, parts:
   let lastPriceRefresh = Promise.resolve();
   let cancelTick: (() => void) | null = null;
 
-  /** Ends a detected trip whose fixes have stopped, wherever the platform lets timers run. */
+  /** Ends a detected trip whose fixes have stopped. In Android's background, the next task does. */
   function scheduleTick(): void {
     const { phase, activeTrip } = recorder.getStatus();
     cancelTick?.();
@@ -62,7 +62,7 @@ export function createRecordingEngine(storage: Storage, { clock }: Ports, parts:
     }
   }
 
-  async function applyState(): Promise<void> {
+  async function applyEffects(): Promise<void> {
     await runEffect(releaseDetector);
     await runEffect(async () => {
       await monitor.loadPermissions();
@@ -75,7 +75,7 @@ export function createRecordingEngine(storage: Storage, { clock }: Ports, parts:
 
   /** Runs are queued, and each reads the state anew, so the last one leaves the right mode. */
   function synchronize(): Promise<void> {
-    lastSynchronization = lastSynchronization.then(applyState);
+    lastSynchronization = lastSynchronization.then(applyEffects);
     return lastSynchronization;
   }
 

@@ -8,7 +8,7 @@ import { findLiveTripProblem } from './permission-problems';
 import type { RecordingEngine, RecordingParts } from './recording-engine';
 
 /** Less than this is displayed as 0.0 km. */
-const MINIMUM_STOP_DISTANCE_KM = 0.05;
+const MIN_STOP_DISTANCE_KM = 0.05;
 
 export type StartOutcome = { status: 'started' } | { status: 'blocked'; problem: RecordingProblem };
 
@@ -55,7 +55,6 @@ export function createRecordingService(
 
   return {
     handleEvents: engine.handleEvents,
-    requestLocationPermission,
 
     /** Its distance is as old as the query; the store's `liveFigures` has the current one. */
     getActiveTrip: trips.getRecordingTrip,
@@ -84,7 +83,7 @@ export function createRecordingService(
         throw new Error('the trip cannot stop while its location batches cannot be written');
       }
       const { activeTrip } = recorder.getStatus();
-      return activeTrip && activeTrip.distanceKm < MINIMUM_STOP_DISTANCE_KM
+      return activeTrip && activeTrip.distanceKm < MIN_STOP_DISTANCE_KM
         ? { status: 'noDistance' }
         : completeTrip();
     },

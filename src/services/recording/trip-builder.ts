@@ -1,4 +1,5 @@
 import type { RecordedTrip } from '../../domain/detection/detector';
+import { DISTANCE_KM_RANGE } from '../../domain/limits';
 import { getMinimumRiderCount } from '../../domain/rider';
 import type { Trip } from '../../domain/trip';
 import type { Storage } from '../../storage/create-storage';
@@ -19,9 +20,8 @@ export function createTripBuilder(
     return {
       ...trip,
       source: progress.source,
-      // iOS timestamps can be fractional.
-      startedAtMs: Math.round(progress.startedAtMs),
-      endedAtMs: Math.round(progress.endedAtMs),
+      startedAtMs: progress.startedAtMs,
+      endedAtMs: progress.endedAtMs,
       distanceKm: progress.distanceKm,
       needsReview: trip.needsReview && progress.source === 'auto',
       updatedAtMs: clock.getTimeMs(),
@@ -38,6 +38,19 @@ export function createTripBuilder(
           riderCount: getMinimumRiderCount(riderIds),
           needsReview: false,
         };
+  }
+
+  /** Equal parts with the same riders and price, each within the distance that can be stored. */
+  function divideTrip(trip: Trip): Trip[] {
+    const partCount = Math.max(Math.ceil(trip.distanceKm / DISTANCE_KM_RANGE.maximum), 1);
+    const partDurationMs = (trip.endedAtMs - trip.startedAtMs) / partCount;
+    return Array.from({ length: partCount }, (_, index) => ({
+      ...trip,
+      id: index === 0 ? trip.id : createId(),
+      startedAtMs: trip.startedAtMs + Math.round(index * partDurationMs),
+      endedAtMs: trip.startedAtMs + Math.round((index + 1) * partDurationMs),
+      distanceKm: trip.distanceKm / partCount,
+    }));
   }
 
   return {
@@ -68,10 +81,13 @@ export function createTripBuilder(
       };
     },
 
-    /** A commute rule sets the riders of a detected trip unless the driver has set them. */
-    completeTrip(trip: Trip, recordedTrip: RecordedTrip): Trip {
-      const completedTrip: Trip = { ...applyProgress(trip, recordedTrip), status: 'completed' };
-      return completedTrip.needsReview ? applyCommuteRule(completedTrip) : completedTrip;
+    /**
+     * Returns one trip, or several above 2,000 km. A commute rule sets the riders of a detected trip
+     * unless the driver has set them.
+     */
+    completeTrip(trip: Trip, recordedTrip: RecordedTrip): Trip[] {
+      const completed: Trip = { ...applyProgress(trip, recordedTrip), status: 'completed' };
+      return divideTrip(completed.needsReview ? applyCommuteRule(completed) : completed);
     },
   };
 }

@@ -44,6 +44,13 @@ test('a clock set forward by an hour divides a detected trip like a stop of an h
   expect(getDistancesKm(runBatches(changeClock(HOUR_MS)))).toEqual([5.1, 4.9]);
 });
 
+test('one fix that is stamped an hour ahead does not divide a trip', () => {
+  const batches = splitIntoBatches(drive);
+  batches[30].fixes[2] = { ...batches[30].fixes[2], timestampMs: DRIVE_START_MS + HOUR_MS };
+
+  expect(getDistancesKm(runBatches(batches))).toEqual([10]);
+});
+
 test('a trip keeps its duration when the clock is set back', () => {
   const [trip] = runBatches(changeClock(-HOUR_MS)).trips;
 

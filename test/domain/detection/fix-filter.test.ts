@@ -1,14 +1,7 @@
 import { INITIAL_DETECTOR_STATE, startLiveTrip } from '../../../src/domain/detection/detector';
 import { MINUTE_MS } from '../../../src/domain/durations';
 import { buildDrive, DRIVE_START_MS, moveNorth } from '../../../dev/build-drive';
-import { buildLeg, getDistancesKm, PARKING, runDrive } from './run-detector';
-
-function changeFixes(drive, startIndex, count, getChange) {
-  const fixes = drive.fixes.map((fix, index) =>
-    index >= startIndex && index < startIndex + count ? { ...fix, ...getChange(fix, index) } : fix,
-  );
-  return { ...drive, fixes };
-}
+import { buildLeg, changeFixes, getDistancesKm, PARKING, runDrive } from './run-detector';
 
 describe('fixes that alternate 33 m apart at 30 m accuracy and speed 0', () => {
   const standstill = buildDrive([{ durationMs: 30 * MINUTE_MS, accuracyM: 30 }]);

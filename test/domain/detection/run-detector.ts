@@ -15,6 +15,14 @@ export function buildLeg(distanceKm) {
   return { distanceKm, speedKmh: 60 };
 }
 
+/** Merges the result of `getChange` into `count` fixes, from `startIndex` on. */
+export function changeFixes(drive, startIndex, count, getChange) {
+  const fixes = drive.fixes.map((fix, index) =>
+    index >= startIndex && index < startIndex + count ? { ...fix, ...getChange(fix, index) } : fix,
+  );
+  return { ...drive, fixes };
+}
+
 export function runBatches(batches, initialState = INITIAL_DETECTOR_STATE) {
   let state = initialState;
   const trips: RecordedTrip[] = [];

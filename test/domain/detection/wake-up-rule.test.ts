@@ -45,6 +45,16 @@ describe('the segment before the first accurate fix', () => {
     expect(getDistancesKm(runAfterGeofenceExit(1, legs))).toEqual([10]);
   });
 
+  test('is included when a coarse fix inside the geofence came just before', () => {
+    const position = moveNorth(DRIVE_ORIGIN, 0.33);
+    const nowMs = DRIVE_START_MS - SECOND_MS;
+    const fixes = [{ ...position, timestampMs: nowMs, accuracyM: 100, speedMps: 0 }];
+    const { state } = runBatches([{ nowMs, fixes }], parkedState);
+    const drive = buildDrive([buildLeg(9.6), PARKING], { origin: moveNorth(DRIVE_ORIGIN, 0.4) });
+
+    expect(getDistancesKm(runDrive(drive, state))).toEqual([10]);
+  });
+
   test('dates the start back at 30 km/h', () => {
     const { trips } = runAfterGeofenceExit(1, [buildLeg(9), PARKING]);
 

@@ -1,5 +1,6 @@
 import { jest } from '@jest/globals';
 
+import { buildDrive } from '../../../dev/build-drive';
 import { calculateTripCost } from '../../../src/domain/cost';
 import { MINUTE_MS } from '../../../src/domain/durations';
 import { getSignalStatus } from '../../../src/domain/recording-status';
@@ -133,6 +134,20 @@ describe('stopping', () => {
 
     expect(ports.locationTracker.request).toEqual({ mode: 'off' });
     expect(storage.detector.hasState()).toBe(false);
+  });
+
+  test('divides 2,100 km into two trips with the same riders', async () => {
+    const { services, ports, deliver, getTrips } = await createRecordingPhone();
+    services.recording.setRiders({ riderCount: 3, riderIds: [] });
+    const options = { startAtMs: ports.clock.getTimeMs(), fixIntervalMs: MINUTE_MS };
+    const { fixes, endAtMs } = buildDrive([{ distanceKm: 2100, speedKmh: 150 }], options);
+    ports.clock.advanceTo(endAtMs);
+    await deliver({ fixes });
+
+    await services.recording.stopTrip();
+
+    const expectedPart = { distanceKm: expect.closeTo(1050, 1), riderCount: 3 };
+    expect(getTrips()).toMatchObject([expectedPart, expectedPart]);
   });
 
   test('reports a second stop as not recording', async () => {

@@ -1,3 +1,4 @@
+import { buildDrive } from '../../../dev/build-drive';
 import { HOUR_MS } from '../../../src/domain/durations';
 import { createDetectingPhone, createTestPhone, flushPromises } from './create-test-phone';
 
@@ -108,6 +109,21 @@ test('keeps a drive without any price, and asks for one', async () => {
   expect(ports.notifications.shown).toMatchObject([
     { title: 'Trip recorded: 10.0\u00a0km', body: 'Tap to add the fuel price.' },
   ]);
+});
+
+test('announces a trip after the timeout of a request that never answers', async () => {
+  const { ports, deliver } = await createDetectingPhone({ hasTimers: true });
+  ports.priceServer.behavior = 'unresponsive';
+  const legs = [{ distanceKm: 10, speedKmh: 60 }, { durationMs: HOUR_MS / 10 }];
+  const { fixes, endAtMs } = buildDrive(legs, { startAtMs: ports.clock.getTimeMs() });
+  ports.clock.advanceTo(endAtMs);
+
+  const delivery = deliver({ fixes });
+  await flushPromises();
+  ports.clock.advanceBy(8000);
+  await delivery;
+
+  expect(ports.notifications.shown).toMatchObject([{ body: 'Tap to add the fuel price.' }]);
 });
 
 test('rejects a typed price outside its range', async () => {
