@@ -1,10 +1,9 @@
-import { createFakePorts } from '../../dev/fakes/create-fake-ports';
-import { openNodeDatabase } from '../../dev/node-database';
-import { BATCH_INTERVAL_MS } from '../../src/domain/detection/constants';
+import { openNodeApp } from '../../dev/node-app';
+import { BATCH_INTERVAL_MS, MAX_DELIVERY_DELAY_MS } from '../../src/domain/detection/constants';
 import type { LocationFix, MotionEvent } from '../../src/domain/detection/events';
 import { HOUR_MS } from '../../src/domain/durations';
+import { isInRange, TIMESTAMP_MS_RANGE } from '../../src/domain/limits';
 import type { Trip } from '../../src/domain/trip';
-import { createServices } from '../../src/services/create-services';
 import { queryTrips } from '../../src/storage/trip-rows';
 import type { Trace } from './read-trace';
 
@@ -14,7 +13,10 @@ interface Delivery {
   motionEvents: MotionEvent[];
 }
 
-/** Groups the rows into batches. A row is never delivered before the rows above it in its file. */
+/** With the wait for its batch, a row is then at most MAX_DELIVERY_DELAY_MS late. */
+const MAX_ROW_DELAY_MS = MAX_DELIVERY_DELAY_MS - BATCH_INTERVAL_MS;
+
+/** Groups the rows into batches. A row waits for the rows above it, for up to MAX_ROW_DELAY_MS. */
 function createDeliveries(trace: Trace): Delivery[] {
   const deliveries = new Map<number, Delivery>();
 
@@ -23,9 +25,12 @@ function createDeliveries(trace: Trace): Delivery[] {
     selectList: (delivery: Delivery) => Row[],
   ): void {
     let newestAtMs = 0;
-    for (const row of rows) {
-      newestAtMs = row.timestampMs > newestAtMs ? row.timestampMs : newestAtMs;
-      const deliveredAtMs = Math.ceil(newestAtMs / BATCH_INTERVAL_MS) * BATCH_INTERVAL_MS;
+    for (const row of rows.filter(({ timestampMs }) =>
+      isInRange(timestampMs, TIMESTAMP_MS_RANGE),
+    )) {
+      newestAtMs = Math.max(newestAtMs, row.timestampMs);
+      const readyAtMs = Math.min(newestAtMs, row.timestampMs + MAX_ROW_DELAY_MS);
+      const deliveredAtMs = Math.ceil(readyAtMs / BATCH_INTERVAL_MS) * BATCH_INTERVAL_MS;
       const delivery = deliveries.get(deliveredAtMs) ?? {
         deliveredAtMs,
         fixes: [],
@@ -44,9 +49,9 @@ function createDeliveries(trace: Trace): Delivery[] {
 /** Feeds every row to the recorder on an empty database. Returns the stored trips, oldest first. */
 export async function replayTrace(trace: Trace): Promise<Trip[]> {
   const deliveries = createDeliveries(trace);
-  const ports = createFakePorts(openNodeDatabase());
+  const { ports, services } = openNodeApp();
+  const { recording, detection } = services;
   ports.clock.setTime(deliveries[0]?.deliveredAtMs ?? 0);
-  const { recording, detection } = createServices(ports);
   await detection.enable();
 
   for (const { deliveredAtMs, ...events } of deliveries) {
