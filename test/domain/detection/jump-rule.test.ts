@@ -32,6 +32,14 @@ test.each([1, 2])('%i wrong positions of a parked phone, 3 km off, are no trip',
   expect(runDrive(faulty, buildParkedState(DRIVE_START_MS)).trips).toEqual([]);
 });
 
+test('three wrong positions in one spot add no distance after parking', () => {
+  const drive = buildDrive([buildLeg(10), PARKING], { fixIntervalMs: 30 * SECOND_MS });
+
+  const faulty = changeFixes(drive, 23, 3, (fix) => moveNorth(fix, 2));
+
+  expect(getDistancesKm(runDrive(faulty))).toEqual([10]);
+});
+
 test('jitter beyond the claimed accuracy adds no distance after parking', () => {
   const drive = buildDrive([buildLeg(10), { durationMs: 15 * MINUTE_MS, accuracyM: 10 }]);
 

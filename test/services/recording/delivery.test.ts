@@ -59,6 +59,22 @@ test('batches that are 4 minutes late give the same result', async () => {
   expect(await recordBatches(batches, (phone) => phone.restart())).toEqual(expectedResult);
 });
 
+test('a cold start applies its batch before it compares the clock', async () => {
+  const earlyBatches = BATCHES.slice(0, 10);
+  const fixes = BATCHES.slice(10).flatMap((batch) => batch.fixes);
+  const lateBatch = { nowMs: BATCHES.at(-1).nowMs + 30 * MINUTE_MS, fixes };
+  const phone = await createDetectingPhone();
+  for (const batch of earlyBatches) {
+    await deliverBatch(phone, batch);
+  }
+  phone.ports.clock.setTime(lateBatch.nowMs);
+
+  phone.restart();
+  await deliverBatch(phone, lateBatch);
+
+  expect(describeResult(phone)).toEqual(expectedResult);
+});
+
 test('repeated batches give the same result', async () => {
   expect(await recordBatches(BATCHES.flatMap((batch) => [batch, batch]))).toEqual(expectedResult);
 });

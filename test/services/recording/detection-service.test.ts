@@ -1,3 +1,5 @@
+import { jest } from '@jest/globals';
+
 import { DAY_MS, MINUTE_MS } from '../../../src/domain/durations';
 import { createDetectingPhone, createTestPhone } from './create-test-phone';
 
@@ -75,6 +77,15 @@ describe('disable', () => {
     await services.detection.disable();
 
     expect(getTrips()).toMatchObject([{ distanceKm: expect.closeTo(5, 1) }]);
+  });
+
+  test('discards a running detected trip under 0.5 km', async () => {
+    const { services, car, ports } = await createDetectingPhone();
+    await car.drive(0.3);
+
+    await services.detection.disable();
+
+    expect(ports.database.queryAll('SELECT id FROM trips')).toEqual([]);
   });
 
   test('leaves a live trip running', async () => {
@@ -188,6 +199,15 @@ describe('status', () => {
   });
 });
 
+test('a foreground repeats a location request that the system has dropped', async () => {
+  const phone = await createDetectingPhone();
+  phone.ports.locationTracker.request = { mode: 'off' };
+
+  await phone.enterForeground();
+
+  expect(phone.ports.locationTracker.request.mode).toBe('idle');
+});
+
 describe('after a reboot of Android', () => {
   async function rebootAndMove(phone) {
     Object.assign(phone.ports.locationTracker, {
@@ -215,6 +235,16 @@ describe('after a reboot of Android', () => {
     await phone.enterForeground();
 
     expect(phone.getValue('detectionStatus')).toEqual({ state: 'on' });
+  });
+
+  test('removes the notification when the app is opened', async () => {
+    const phone = await createDetectingPhone();
+    await rebootAndMove(phone);
+    const cancel = jest.spyOn(phone.ports.notifications, 'cancel');
+
+    await phone.enterForeground();
+
+    expect(cancel).toHaveBeenCalledWith(phone.ports.notifications.shown[0].id);
   });
 
   test('notifies again after a recovery and another reboot', async () => {
