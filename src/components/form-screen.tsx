@@ -1,5 +1,5 @@
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
-import { useState, type Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -18,12 +18,15 @@ import { createThemedStyles, spacing } from './theme';
 const FOCUSED_FIELD_CLEARANCE = 56;
 
 interface FormScreenProps extends ScreenProps {
+  /** Pinned above `footer`, at full width also while the keyboard is open. */
+  summary?: ReactNode;
   /** For scrolling to an invalid field that cannot take the focus. */
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** A Screen whose focused field and footer stay above the keyboard. */
-export function FormScreen({ footer, children, scrollRef, ...frameProps }: FormScreenProps) {
+export function FormScreen(props: FormScreenProps) {
+  const { summary, footer, children, scrollRef, ...frameProps } = props;
   const { t } = useTranslation();
   const screenStyles = useScreenStyles();
   const styles = useStyles();
@@ -50,22 +53,24 @@ export function FormScreen({ footer, children, scrollRef, ...frameProps }: FormS
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           style={[
             screenStyles.footer,
-            styles.footer,
             hasNativeHeader && !!footer && styles.raised,
             { paddingBottom },
           ]}
         >
-          <View style={styles.footerContent}>{footer}</View>
-          {isKeyboardVisible && (
-            // The iOS decimal pad has no key that closes it.
-            <IconButton
-              label={t('shell.hideKeyboard')}
-              icon={KeyboardOff}
-              variant="muted"
-              size={56}
-              onPress={() => KeyboardController.dismiss()}
-            />
-          )}
+          {summary}
+          <View style={styles.buttonRow}>
+            <View style={styles.footerContent}>{footer}</View>
+            {isKeyboardVisible && (
+              // The iOS decimal pad has no key that closes it.
+              <IconButton
+                label={t('shell.hideKeyboard')}
+                icon={KeyboardOff}
+                variant="muted"
+                size={56}
+                onPress={() => KeyboardController.dismiss()}
+              />
+            )}
+          </View>
         </View>
       </KeyboardStickyView>
     </ScreenFrame>
@@ -73,7 +78,7 @@ export function FormScreen({ footer, children, scrollRef, ...frameProps }: FormS
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  footer: { flexDirection: 'row', alignItems: 'flex-end' },
+  buttonRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   footerContent: { flex: 1, gap: spacing.sm },
   raised: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
 }));
