@@ -21,7 +21,7 @@ export type Leg = {
   accuracyM?: number;
 } & ({ distanceKm: number; speedKmh: number } | { durationMs: number; distanceKm?: number });
 
-export interface DriveOptions {
+interface DriveOptions {
   startAtMs?: number;
   origin?: Coordinates;
   fixIntervalMs?: number;

@@ -3,13 +3,11 @@ import { useEffect, useState } from 'react';
 import { AppRoot } from '../src/app-root';
 import { DevPanel } from './dev-panel';
 import type { DevOptions, DevPlatform } from './dev-platform';
-import { createRoutesWithInsets } from './inset-routes';
 import { prepareServices } from './prepare-services';
 
 async function createLaunch(platform: DevPlatform, options: DevOptions) {
   const { getServices, simulateDrive } = await prepareServices(platform, options);
-  const routes = options.insets && createRoutesWithInsets(options.insets);
-  return { platform, options, getServices, simulateDrive, routes };
+  return { platform, options, getServices, simulateDrive };
 }
 
 type Launch = Awaited<ReturnType<typeof createLaunch>>;
@@ -26,7 +24,7 @@ export function DevApp({ loadPlatform }: { loadPlatform: () => Promise<DevPlatfo
   if (!launch) {
     return null;
   }
-  const { platform, options, getServices, simulateDrive, routes } = launch;
+  const { platform, options, getServices, simulateDrive } = launch;
 
   function remountApp(nextOptions: DevOptions) {
     setLaunch(null);
@@ -35,7 +33,7 @@ export function DevApp({ loadPlatform }: { loadPlatform: () => Promise<DevPlatfo
 
   return (
     <>
-      <AppRoot getServices={getServices} language={options.language} routes={routes} />
+      <AppRoot getServices={getServices} language={options.language} routes={platform.routes} />
       <platform.ModalHost />
       {!options.isPanelHidden && (
         <DevPanel

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
-import type { EdgeInsets } from 'react-native-safe-area-context';
 
 import type { Language } from '../src/i18n/language';
+import type { appRoutes } from '../src/routes';
 import type { Ports } from '../src/services/ports/ports';
 import type { Database } from '../src/storage/database';
 import type { ScenarioName } from './scenarios/scenarios';
@@ -12,7 +12,6 @@ export interface DevOptions {
   language: Language;
   /** Stops the app's clock at this time. Without it, the clock runs in real time. */
   frozenTimeMs?: number;
-  insets?: EdgeInsets;
   isPanelHidden?: boolean;
 }
 
@@ -23,6 +22,7 @@ export interface DevPlatform {
   ports: Pick<Ports, 'nativeUi' | 'filePicker' | 'shareSheet'>;
   /** Renders the modals that `ports` open. */
   ModalHost: ComponentType;
+  routes?: typeof appRoutes;
   /** Restarts by loading the page again. Without it, the app is remounted. */
   reload?: (options: DevOptions) => void;
 }

@@ -1,6 +1,10 @@
 import { registerRootComponent } from 'expo';
+import { LogBox } from 'react-native';
 
 import { DevApp } from './dev-app';
+
+// Expected on a fresh install: onboarding must not have the tabs below it.
+LogBox.ignoreLogs(['Expo Router skipped the anchor']);
 
 // sql.js loads only in a browser, and the device adapters load only on a phone.
 async function loadPlatform() {

@@ -5,8 +5,9 @@ import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 import type { DevPlatform } from '../dev-platform';
 import { browserFilePicker, browserShareSheet } from './browser-files';
 import { browserNativeUi } from './browser-native-ui';
-import { keepCoveredScreensLaidOut } from './covered-screens';
 import { ModalHost } from './modal-host';
+import { installNativeStackStyles } from './native-stack-styles';
+import { safeAreaRoutes } from './safe-area-routes';
 import { createSqlJsDatabase } from './sql-js-database';
 import { installStandInKeyboard } from './stand-in-keyboard';
 import { buildOptionsUrl, parseUrlOptions } from './url-options';
@@ -27,7 +28,7 @@ function saveDatabaseFile(connection: SqlJsDatabase): void {
 export async function createPlatform(): Promise<DevPlatform> {
   const sqlJs = await initSqlJs({ locateFile: () => wasmUrl });
   const urlParameters = new URLSearchParams(window.location.search);
-  keepCoveredScreensLaidOut();
+  installNativeStackStyles();
   if (urlParameters.get('keyboard') === 'shown') {
     installStandInKeyboard();
   }
@@ -45,6 +46,7 @@ export async function createPlatform(): Promise<DevPlatform> {
       shareSheet: browserShareSheet,
     },
     ModalHost,
+    routes: safeAreaRoutes,
     reload: (options) => window.location.assign(buildOptionsUrl(options)),
   };
 }

@@ -4,15 +4,14 @@ import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-contro
 const KEYBOARD_HEIGHT = '38vh';
 const FOCUSED_FIELD_SELECTOR = ':is(input, textarea):not([type="checkbox"]):focus';
 
-function isFieldFocused(): boolean {
-  return document.querySelector(FOCUSED_FIELD_SELECTOR) !== null;
+function getFocusedField(): HTMLElement | null {
+  return document.querySelector(FOCUSED_FIELD_SELECTOR);
 }
 
 /** In a browser, react-native-keyboard-controller reports no keyboard and emits no events. */
 function reportFocusAsKeyboard(): void {
-  KeyboardController.isVisible = isFieldFocused;
-  KeyboardController.dismiss = async () =>
-    document.querySelector<HTMLElement>(FOCUSED_FIELD_SELECTOR)?.blur();
+  KeyboardController.isVisible = () => getFocusedField() !== null;
+  KeyboardController.dismiss = async () => getFocusedField()?.blur();
   const emitter = new EventTarget();
   KeyboardEvents.addListener = (name, listener) => {
     const notify = () => listener(KeyboardController.state());
@@ -45,7 +44,15 @@ export function installStandInKeyboard(): void {
     }`;
   document.head.append(style);
   reportFocusAsKeyboard();
-  document.addEventListener('focusin', ({ target }) => {
-    requestAnimationFrame(() => (target as HTMLElement).scrollIntoView({ block: 'center' }));
+  // A tap on a button leaves a phone's keyboard open.
+  document.addEventListener('mousedown', (event) => {
+    if (getFocusedField() && !(event.target as HTMLElement).matches('input, textarea')) {
+      event.preventDefault();
+    }
   });
+  for (const eventName of ['focusin', 'click']) {
+    document.addEventListener(eventName, () =>
+      requestAnimationFrame(() => getFocusedField()?.scrollIntoView({ block: 'center' })),
+    );
+  }
 }

@@ -24,7 +24,6 @@ function buildStateUrl({ state, variant, baseUrl }: CaptureJob): string {
   const url = new URL(state.path, baseUrl);
   url.searchParams.set('scenario', state.scenarios.join(','));
   url.searchParams.set('language', variant.language);
-  url.searchParams.set('insets', `${variant.insets.top},${variant.insets.bottom}`);
   url.searchParams.set('now', FROZEN_TIME);
   url.searchParams.set('panel', 'hidden');
   if (state.hasKeyboard) {
@@ -71,6 +70,8 @@ export async function captureState(browser: Browser, job: CaptureJob): Promise<s
   await isolateContext(context, job.baseUrl, problems);
   await disableLongTimers(context);
   const page = await context.newPage();
+  const session = await context.newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.insets });
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
   collectConsoleErrors(page, state, problems);
 

@@ -12,7 +12,7 @@ const CONTENT_TYPES: Record<string, string> = {
   '.wasm': 'application/wasm',
 };
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   close(): void;
 }

@@ -14,7 +14,7 @@ import {
 
 export { UnexpectedErrorScreen as ErrorBoundary } from '../screens/shell/unexpected-error-screen';
 
-/** A screen that a link or a notification opens has the tabs below it. */
+/** A screen that a link or a notification opens has the tabs below it, once onboarding is done. */
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout() {

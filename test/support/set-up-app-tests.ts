@@ -12,6 +12,14 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// Expected on a fresh install: onboarding must not have the tabs below it.
+const logWarning = console.warn;
+console.warn = (...values) => {
+  if (!format(...values).startsWith('Expo Router skipped the anchor')) {
+    logWarning(...values);
+  }
+};
+
 // React swallows an error thrown inside console.error, so the calls are checked after the test.
 let consoleErrors: string[] = [];
 
