@@ -6,7 +6,7 @@ import { Touchable } from './touchable';
 
 const PROVIDER_NAME = 'Tankerkönig';
 const PROVIDER_URL = 'https://creativecommons.tankerkoenig.de';
-const SOURCE_AND_LICENCE = ' / MTS-K, CC BY 4.0';
+const SOURCE_AND_LICENSE = ' / MTS-K, CC BY 4.0';
 
 interface AttributionProps {
   onOpenUrl: (url: string) => void;
@@ -20,14 +20,14 @@ export function Attribution({ onOpenUrl, align }: AttributionProps) {
   return (
     <Touchable
       role="link"
-      label={prefix + PROVIDER_NAME + SOURCE_AND_LICENCE}
+      label={prefix + PROVIDER_NAME + SOURCE_AND_LICENSE}
       onPress={() => onOpenUrl(PROVIDER_URL)}
       style={styles.target}
     >
       <Text variant="footnote" tone="secondary" align={align}>
         {prefix}
         <Text style={styles.link}>{PROVIDER_NAME}</Text>
-        {SOURCE_AND_LICENCE}
+        {SOURCE_AND_LICENSE}
       </Text>
     </Touchable>
   );

@@ -5,12 +5,11 @@ import { Text } from './text';
 import { radii, spacing, useTheme, type Colors } from './theme';
 import { Touchable } from './touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'destructive' | 'highlight';
+type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'destructive';
 
 const VARIANT_COLORS: Record<ButtonVariant, { fill?: keyof Colors; content: keyof Colors }> = {
   primary: { fill: 'accent', content: 'onAccent' },
   secondary: { fill: 'accentMuted', content: 'accent' },
-  highlight: { fill: 'highlight', content: 'onHighlight' },
   plain: { content: 'accent' },
   destructive: { content: 'danger' },
 };

@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { IconTile } from './icon-tile';
 import { RowLayout } from './row-layout';
 import { Text } from './text';
-import { createThemedStyles, radii, spacing } from './theme';
+import { createThemedStyles, radii, spacing, useIsShortWindow } from './theme';
 import { joinLabels, Touchable } from './touchable';
 
 interface OptionCardProps {
@@ -20,6 +20,7 @@ interface OptionCardProps {
 export function OptionCard(props: OptionCardProps) {
   const { icon, title, subtitle, value, unit, isSelected, onPress } = props;
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
 
   return (
     <Touchable
@@ -27,10 +28,16 @@ export function OptionCard(props: OptionCardProps) {
       aria-checked={isSelected}
       label={joinLabels(title, subtitle, value, unit)}
       onPress={() => onPress()}
-      style={[styles.card, isSelected && styles.selected]}
+      style={[styles.card, !isShortWindow && styles.padded, isSelected && styles.selected]}
     >
       <RowLayout
-        leading={<IconTile icon={icon} size={46} tone={isSelected ? 'solid' : 'accent'} />}
+        leading={
+          <IconTile
+            icon={icon}
+            size={isShortWindow ? 38 : 46}
+            tone={isSelected ? 'solid' : 'accent'}
+          />
+        }
         values={
           value && (
             <>
@@ -57,11 +64,11 @@ export function OptionCard(props: OptionCardProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   card: {
-    paddingVertical: spacing.xs,
     borderWidth: 2,
     borderRadius: radii.card,
     borderColor: 'transparent',
     backgroundColor: colors.surface,
   },
+  padded: { paddingVertical: spacing.xs },
   selected: { borderColor: colors.accent },
 }));

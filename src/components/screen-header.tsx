@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from './theme';
 
-export interface ScreenHeaderProps {
+interface ScreenHeaderProps {
   title: string;
   /** A TextButton or an IconButton. */
   headerRight?: ReactNode;
@@ -22,4 +22,5 @@ export function ScreenHeader({ title, headerRight }: ScreenHeaderProps) {
   );
 }
 
-const styles = StyleSheet.create({ item: { paddingHorizontal: spacing.md } });
+// From iOS 26, a glass capsule encloses the item, and a label must not touch its edge.
+const styles = StyleSheet.create({ item: { paddingHorizontal: spacing.sm } });

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FigurePulse } from './figure-pulse';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { MIN_TARGET_SIZE, spacing } from './theme';
@@ -63,11 +64,13 @@ export function Stepper({ label, caption, value, minimum, maximum, onChange, siz
           onAccessibilityAction={({ nativeEvent }) =>
             changeValueBy(nativeEvent.actionName === 'increment' ? 1 : -1)
           }
-          style={[styles.value, { minWidth: buttonSize, minHeight: buttonSize }]}
+          style={styles.value}
         >
-          <Text variant={isLarge ? 'figure' : 'amount'} isTabular>
-            {value}
-          </Text>
+          <FigurePulse trigger={value}>
+            <Text variant={isLarge ? 'figure' : 'amount'} isTabular>
+              {value}
+            </Text>
+          </FigurePulse>
         </View>
         <IconButton
           label={t('shell.stepper.increase', { label })}
@@ -84,8 +87,8 @@ export function Stepper({ label, caption, value, minimum, maximum, onChange, siz
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  labels: { flexGrow: 1000, flexShrink: 1 },
-  // Beside the labels the controls keep their width; wrapped below them, they fill the row.
+  labels: { flexGrow: 5, flexShrink: 1 },
+  // Beside the labels the controls take little spare width; wrapped below them, they fill the row.
   controls: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between' },
-  value: { alignItems: 'center', justifyContent: 'center' },
+  value: { minWidth: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, useState, type ComponentRef, type Ref } from 'react';
-import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, Pressable, TextInput, View, type TextInputProps } from 'react-native';
 
 import { FieldMessage } from './field-message';
 import { useFieldStyles } from './field-styles';
@@ -21,6 +21,11 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
   error?: string;
   hint?: string;
   ref?: Ref<TextFieldHandle>;
+}
+
+/** iOS derives a translucent highlight from the colour. Android paints it as given, behind the text. */
+function getSelectionColor(accentColor: string): string {
+  return Platform.OS === 'android' ? `${accentColor}40` : accentColor;
 }
 
 export function TextField({
@@ -62,7 +67,11 @@ export function TextField({
             inputMode={isDecimal ? 'decimal' : undefined}
             keyboardAppearance={isDark ? 'dark' : 'light'}
             placeholderTextColor={colors.textSecondary}
-            selectionColor={colors.accent}
+            cursorColor={colors.accent}
+            selectionHandleColor={colors.accent}
+            selectionColor={getSelectionColor(colors.accent)}
+            // The keyboard stays open if the submit reveals an error or moves to the next field.
+            submitBehavior={inputProps.onSubmitEditing && 'submit'}
             maxFontSizeMultiplier={2}
             {...inputProps}
             onFocus={() => setIsFocused(true)}

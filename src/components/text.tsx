@@ -18,9 +18,9 @@ const TONE_COLORS = {
 } satisfies Record<string, keyof Colors>;
 
 export type TextTone = keyof typeof TONE_COLORS;
-export type TextVariant = keyof typeof typography;
+type TextVariant = keyof typeof typography;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   /** Defaults to 'body'. A nested Text inherits variant, tone and weight. */
   variant?: TextVariant;
   tone?: TextTone;

@@ -91,7 +91,7 @@ const darkAvatarColors = [
   { background: '#173047', text: '#A3CFF5' },
 ];
 
-export interface Theme {
+interface Theme {
   isDark: boolean;
   colors: Colors;
   avatarColors: typeof lightAvatarColors;
@@ -156,4 +156,9 @@ export function createThemedStyles<Styles extends Parameters<typeof StyleSheet.c
 /** True from the system font scale at which side-by-side text has to stack. */
 export function useHasLargeText(): boolean {
   return useWindowDimensions().fontScale >= 1.35;
+}
+
+/** True on a phone so short that a screen's main controls stay in view only at smaller sizes. */
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height < 700;
 }

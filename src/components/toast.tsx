@@ -1,6 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { toast, Toaster } from 'sonner-native';
 
 import { Text } from './text';
@@ -90,19 +92,31 @@ export function dismissToast(id: string): void {
   toast.dismiss(id);
 }
 
+/** Lifts toasts above iOS modals. sonner-native's own overlay confines VoiceOver to the toast. */
+function ToastOverlay({ children }: { children: ReactNode }) {
+  return Platform.OS === 'ios' ? (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  ) : (
+    children
+  );
+}
+
 /** `bottomClearance` is the height above the bottom inset that toasts leave uncovered. */
 export function ToastHost({ bottomClearance }: { bottomClearance: number }) {
   const insets = useSafeAreaInsets();
+  const sharedProps = { gap: spacing.sm, ToasterOverlayWrapper: ToastOverlay };
   return (
     <>
       <Toaster
+        {...sharedProps}
         position="bottom-center"
         offset={insets.bottom + bottomClearance + spacing.md}
         visibleToasts={MAXIMUM_TOAST_COUNT}
         swipeToDismissDirection="left"
-        gap={spacing.sm}
       />
-      <Toaster id={ERROR_TOASTER_ID} position="top-center" gap={spacing.sm} />
+      <Toaster {...sharedProps} id={ERROR_TOASTER_ID} position="top-center" />
     </>
   );
 }

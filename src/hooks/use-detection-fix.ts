@@ -7,7 +7,7 @@ import { useServices } from './use-services';
 import { useStoreValue } from './use-store-value';
 
 /** Can be spread into a Banner. */
-export interface DetectionFix {
+interface DetectionFix {
   title: string;
   message: string;
   action: { label: string; onPress: () => void };

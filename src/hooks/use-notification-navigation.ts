@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 
 import type { NotificationTarget } from '../services/ports/notifications';
+import { getTripPath } from './route-paths';
 import { useServices } from './use-services';
 
 /** Opens the screen of a tapped notification, also of the one that launched the app. */
@@ -14,7 +15,7 @@ export function useNotificationNavigation(): void {
     function openTarget(target: NotificationTarget): void {
       switch (target.screen) {
         case 'trip':
-          return router.navigate(`/trip/${target.tripId}`);
+          return router.navigate(getTripPath(target.tripId));
         case 'activeTrip':
           return router.navigate('/active-trip');
         case 'home':

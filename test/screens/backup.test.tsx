@@ -157,7 +157,7 @@ describe('restore before set-up', () => {
 
     await app.pressButton('Restore');
 
-    expect(await screen.findByText(/^Automatic detection is off/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Trip detection is off/)).toBeOnTheScreen();
   });
 
   test('leads to Home, with no way back to onboarding', async () => {

@@ -22,6 +22,14 @@ describe.each(['a/b?c=1,d#e&f', '50% + %41 ü', 'new', '..'])('the id "%s"', (id
     expect(screen.getByRole('checkbox', { name: 'Anna', checked: true })).toBeOnTheScreen();
   });
 
+  test('opens its trip from Home', async () => {
+    const app = await renderWithId('/', id);
+
+    await app.pressButton(/100\.0\skm/);
+
+    expect(screen.getByText('How it adds up')).toBeOnTheScreen();
+  });
+
   test('opens the payment request of its rider', async () => {
     const app = await renderWithId('/riders', id);
 

@@ -150,7 +150,7 @@ describe('the location access row', () => {
     [{ location: 'whileUsing' }, 'Only while using the app'],
     [{ location: 'always' }, 'Always'],
     [{ isLocationPrecise: false }, 'Approximate only'],
-    [{ areLocationServicesEnabled: false }, 'Switched off on this phone'],
+    [{ areLocationServicesEnabled: false }, 'Turned off on this phone'],
   ])('shows %j as "%s"', async (permissionState, expectedText) => {
     await openSettings(permissionState);
 

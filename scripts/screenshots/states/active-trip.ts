@@ -25,6 +25,7 @@ export const states: ScreenshotState[] = [
     name: 'active-trip-distance-form',
     scenarios: ['empty', 'livePrice', 'startedTrip'],
     path: '/trip-distance',
+    hasKeyboard: true,
   },
   {
     name: 'active-trip-start-blocked',

@@ -14,11 +14,11 @@ export const states: ScreenshotState[] = [
     name: 'onboarding-consumption-invalid',
     scenarios: ['fresh'],
     path: '/onboarding/consumption',
+    hasKeyboard: true,
     async steps(page, t) {
       await page.getByRole('radio', { name: t('vehicle.preset.custom') }).click();
       await page.getByRole('textbox', { name: t('vehicle.customLabel') }).fill('1.5');
       await page.getByRole('button', { name: t('onboarding.continue') }).click();
-      await page.getByText(t('validation.range.consumption')).scrollIntoViewIfNeeded();
     },
   },
   { name: 'onboarding-detection', scenarios: ['fresh'], path: '/onboarding/detection' },

@@ -47,6 +47,12 @@ export const states: ScreenshotState[] = [
     steps: (page, t) =>
       page.getByText(t('settings.version', { version: '1.0.0' })).scrollIntoViewIfNeeded(),
   },
+  {
+    name: 'settings-pause-picker',
+    scenarios: ['empty', 'detectionOn'],
+    path,
+    steps: (page, t) => page.getByRole('button', { name: t('settings.detection.pause') }).click(),
+  },
   { name: 'settings-vehicle', scenarios: ['empty'], path: '/settings/vehicle' },
   { name: 'settings-key-optional', scenarios: ['empty'], path: keyPath },
   {

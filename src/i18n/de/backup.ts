@@ -6,10 +6,10 @@ export const backup = {
     lastBackup: 'Letztes Backup',
     noBackup: 'Noch keins',
     explanation:
-      'Deine Fahrten gibt es nur auf diesem Handy. Exportiere ein Backup, bevor du es wechselst oder die App löschst.',
+      'Deine Fahrten gibt es nur auf diesem Handy. Sichere sie, bevor du das Handy wechselst oder die App löschst.',
     reminder: 'Mindestens {{number}} Fahrten sind noch in keinem Backup.',
     exportBackup: 'Backup exportieren',
-    exportFailed: 'Export fehlgeschlagen. Prüfe den freien Speicher und versuch es noch einmal.',
+    exportFailed: 'Export fehlgeschlagen. Prüfe den freien Speicher und versuch es erneut.',
     exportTooLarge: 'Das Backup wäre größer als {{sizeMb}} MB. Exportiere stattdessen eine CSV.',
     import: 'Backup importieren',
     importHint: 'Du siehst vorher, was sich ändert',
@@ -22,7 +22,7 @@ export const backup = {
   restore: {
     title: 'Nimm deine Fahrten mit',
     message:
-      'Wähle das Backup, das du aus Fuel Split exportiert hast. Es stellt Fahrten, Mitfahrende und Fahrzeug wieder her.',
+      'Wähle das Backup, das du aus Fuel Split exportiert hast. Es stellt Fahrten, Mitfahrende und dein Auto wieder her.',
     chooseFile: 'Datei auswählen',
   },
   checking: {
@@ -30,7 +30,7 @@ export const backup = {
     reading: 'Datei wird gelesen …',
     progress: '{{checked}} von {{total}} Fahrten',
   },
-  refused: { chooseFile: 'Andere Datei wählen', unchanged: 'Es wurde nichts geändert.' },
+  refused: { chooseFile: 'Andere Datei auswählen', unchanged: 'Es wurde nichts geändert.' },
   upToDate: {
     title: 'Nichts zu importieren',
     message: 'Alle Fahrten, Mitfahrenden und Zahlungen aus diesem Backup sind schon auf dem Handy.',
@@ -49,7 +49,7 @@ export const backup = {
     newCount: '{{number}} neu',
     conflictCount: '{{number}} abweichend',
     identicalCount: '{{number}} schon da',
-    vehicle: 'Fahrzeug und Einstellungen',
+    vehicle: 'Auto und Einstellungen',
     vehicleTaken: 'Aus dem Backup: {{vehicle}}',
     yoursStay: 'Bleiben, wie sie sind',
     payoutDetails: 'Bankverbindung',
@@ -61,7 +61,7 @@ export const backup = {
     import: 'Importieren',
     restore: 'Wiederherstellen',
     saving: 'Wird gespeichert …',
-    saveFailed: 'Es wurde nichts importiert. Prüfe den freien Speicher und versuch es noch einmal.',
+    saveFailed: 'Es wurde nichts importiert. Prüfe den freien Speicher und versuch es erneut.',
   },
   conflict: {
     title: 'Behalten oder ersetzen?',
@@ -110,7 +110,7 @@ export const backup = {
     tripIsRecording: 'Beende zuerst die laufende Fahrt',
   },
   problem: {
-    unreadable: 'Falls sie in der Cloud liegt, lade sie aufs Handy und versuch es noch einmal.',
+    unreadable: 'Falls sie in der Cloud liegt, lade sie aufs Handy und versuch es erneut.',
     tooLarge: 'Die Datei ist größer als {{sizeMb}} MB.',
     empty: 'Die Datei ist leer.',
     notUtf8:

@@ -3,7 +3,7 @@ import type { detection as english } from '../en/detection';
 export const detection: typeof english = {
   disclosure:
     'Fuel Split nutzt deinen Standort, um Fahrten zu erkennen und zu messen, auch wenn die App geschlossen ist oder nicht verwendet wird.',
-  needsAttention: 'Es können Fahrten fehlen',
+  needsAttention: 'Erkennung gestört',
   staysOff: 'Erkennung bleibt aus',
   problem: {
     locationServicesOff:
@@ -13,8 +13,7 @@ export const detection: typeof english = {
       'Fuel Split darf deinen Standort nicht nutzen. Stell den Zugriff auf „{{alwaysOption}}“.',
     approximateLocation:
       'Der ungefähre Standort reicht zum Messen nicht. Schalte den genauen Standort ein.',
-    alwaysDenied:
-      'Damit Fahrten auch bei geschlossener App erkannt werden, muss der Standortzugriff auf „{{alwaysOption}}“ stehen.',
+    alwaysDenied: 'Die Erkennung braucht den Standortzugriff „{{alwaysOption}}“.',
     backgroundThrottled: 'Dein Handy hat die Erkennung im Hintergrund beendet.',
     trackingFailed: 'Die Erkennung ließ sich nicht starten.',
     storageFailed: 'Fahrten lassen sich nicht speichern. Gib Speicherplatz auf deinem Handy frei.',

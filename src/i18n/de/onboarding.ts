@@ -6,12 +6,12 @@ export const onboarding: typeof english = {
   continue: 'Weiter',
   fuelType: {
     title: 'Was tankst du?',
-    message: 'Fuel Split berechnet die Spritkosten jeder Fahrt und teilt sie durch alle im Auto.',
+    message: 'Fuel Split berechnet die Spritkosten jeder Fahrt und teilt sie auf alle im Auto auf.',
     restore: 'Backup wiederherstellen',
   },
   consumption: {
     title: 'Wie viel verbraucht dein\u00a0Auto?',
-    message: 'Ein grober Wert genügt. Du kannst ihn jederzeit in den Einstellungen ändern.',
+    message: 'Ein grober Wert genügt. Du kannst ihn jederzeit ändern.',
   },
   detection: {
     title: 'Einfach losfahren',
@@ -24,7 +24,7 @@ export const onboarding: typeof english = {
     prompts: {
       title: 'Gleich fragt dein Handy',
       message:
-        'Erlaube den Standort und wähle „{{alwaysOption}}“. Bewegung und Mitteilungen sind freiwillig.',
+        'Erlaube den Standort und wähle „{{alwaysOption}}“. Bewegungsdaten und Benachrichtigungen sind freiwillig.',
     },
     battery: {
       title: 'Beim Parken bleibt GPS aus',
@@ -38,8 +38,9 @@ export const onboarding: typeof english = {
     finish: 'Los geht’s',
   },
   blocked: {
-    message: 'Du kannst sie später in den Einstellungen einschalten. Fuel Split geht auch ohne.',
-    finish: 'Ohne Erkennung weiter',
+    message:
+      'Du kannst sie später in den Einstellungen einschalten. Fuel Split funktioniert auch ohne.',
+    finish: 'Weiter ohne Erkennung',
     liveTrip: {
       title: 'Fahrt selbst starten',
       message: 'Einmal tippen beim Losfahren. Dein Standort wird nur für diese Fahrt gebraucht.',

@@ -31,12 +31,12 @@ export const privacy: typeof english = {
     },
     sharing: {
       title: 'Was du selbst teilst',
-      message: 'Fahrten, Zahlungsbitten und Exporte gehen nur an die App, die du auswählst.',
+      message: 'Fahrten, Geldanforderungen und Exporte gehen nur an die App, die du auswählst.',
     },
     permissions: {
       title: 'Jede Berechtigung ist freiwillig',
       message:
-        'Der Standort misst Fahrten und findet Preise in der Nähe. Bewegungsdaten unterscheiden Auto und Fahrrad. Ohne beides trägst du Fahrten von Hand ein.',
+        'Der Standort misst Fahrten und findet Preise in der Nähe. Bewegungsdaten unterscheiden Auto und Fahrrad. Ohne beides trägst du Fahrten manuell ein.',
     },
     backup: {
       title: 'Backups machst du selbst',

@@ -16,7 +16,7 @@ export const settings: typeof english = {
       confirm: 'Weiter',
     },
     pause: 'Pausieren bis …',
-    pauseHint: 'Für Urlaub oder eine Woche Bahn',
+    pauseHint: 'Zum Beispiel im Urlaub',
     pausePicker: { title: 'Erkennung fortsetzen am', confirm: 'Pausieren' },
     resume: 'Jetzt fortsetzen',
     ruleCount_zero: 'Mitfahrende automatisch eintragen',

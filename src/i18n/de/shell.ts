@@ -5,7 +5,7 @@ export const shell: typeof english = {
   attributionPrefix: 'Preise:',
   hideKeyboard: 'Tastatur ausblenden',
   tryAgain: 'Erneut versuchen',
-  actionFailed: 'Das hat nicht geklappt. Versuch es bitte noch einmal.',
+  actionFailed: 'Das hat nicht geklappt. Bitte versuch es erneut.',
   stepper: { decrease: '{{label}} verringern', increase: '{{label}} erhöhen' },
   unsavedChanges: {
     title: 'Änderungen verwerfen?',

@@ -22,7 +22,7 @@ export const backup = {
   restore: {
     title: 'Bring your trips along',
     message:
-      'Choose the backup file that you exported from Fuel Split. It restores your trips, riders and vehicle.',
+      'Choose the backup file that you exported from Fuel Split. It restores your trips, riders and car.',
     chooseFile: 'Choose file',
   },
   checking: {
@@ -49,7 +49,7 @@ export const backup = {
     newCount: '{{number}} new',
     conflictCount: '{{number}} different',
     identicalCount: '{{number}} already here',
-    vehicle: 'Vehicle and settings',
+    vehicle: 'Car and settings',
     vehicleTaken: 'From the backup: {{vehicle}}',
     yoursStay: 'Yours stay as they are',
     payoutDetails: 'Bank details',
@@ -86,7 +86,7 @@ export const backup = {
     trips_one: '{{number}} imported trip is in your history.',
     trips_other: '{{number}} imported trips are in your history.',
     detectionOff:
-      'Automatic detection is off, because this phone needs your permission first. Turn it on in Settings.',
+      'Trip detection is off, because this phone needs your permission first. Turn it on in Settings.',
   },
   fileName: { backup: 'fuel-split-backup', csv: 'fuel-split-trips' },
   csvColumns: {

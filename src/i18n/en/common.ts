@@ -10,7 +10,6 @@ export const common = {
   today: 'Today',
   yesterday: 'Yesterday',
   you: 'You',
-  openSettings: 'Open settings',
   saveFailed: 'Couldn’t save. Check that your phone has free space and try again.',
   priceNeeded: 'Price needed',
   amountEach: '{{amount}} each',

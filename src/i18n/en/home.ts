@@ -10,7 +10,7 @@ export const home = {
   },
   activeTrip: {
     live: 'Trip running',
-    auto: 'Drive detected',
+    auto: 'Trip detected',
     notRecording: 'Not recording',
     progress: '{{distance}} · since {{time}}',
     each: 'each',

@@ -20,7 +20,7 @@ export const privacy = {
     parking: {
       title: 'Where you last parked',
       message:
-        'Rounded to about 100\u00a0m, so that detection notices when you set out. It’s erased when you switch detection off. On an iPhone, it can be part of the phone’s own backup.',
+        'Rounded to about 100\u00a0m, so that detection notices when you set out. It’s erased when you turn detection off. On an iPhone, it can be part of the phone’s own backup.',
     },
     prices: {
       title: 'A rounded position, for prices',
@@ -34,7 +34,7 @@ export const privacy = {
     permissions: {
       title: 'Every permission is optional',
       message:
-        'Location measures trips and finds local prices. Motion tells driving from cycling. Without either, you can add trips by hand.',
+        'Location measures trips and finds local prices. Motion tells driving from cycling. Without either, you can add trips manually.',
     },
     backup: {
       title: 'Backups are up to you',

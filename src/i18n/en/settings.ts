@@ -28,7 +28,7 @@ export const settings = {
     approximateLocation: 'Approximate only',
     permissionDenied: 'Not allowed',
     permissionNeeded: 'Not granted yet',
-    locationServicesOff: 'Switched off on this phone',
+    locationServicesOff: 'Turned off on this phone',
   },
   prices: {
     title: 'Fuel prices',

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { RiderPicker } from '../../components/rider-picker';
 import { Screen } from '../../components/screen';
-import { HeroTheme } from '../../components/theme';
+import { HeroTheme, useIsShortWindow } from '../../components/theme';
 import type { Trip } from '../../domain/trip';
 import { useQuery } from '../../hooks/use-query';
 import { useRiderPicker } from '../../hooks/use-rider-picker';
@@ -33,6 +33,7 @@ function RunningTrip({ trip }: { trip: Trip }) {
   const { recording } = useServices();
   const runAction = useRunAction();
   const stopTrip = useStopTrip();
+  const isShortWindow = useIsShortWindow();
   const riderPickerProps = useRiderPicker(trip, (selection) =>
     runAction(() => recording.setRiders(selection)),
   );
@@ -45,8 +46,10 @@ function RunningTrip({ trip }: { trip: Trip }) {
       <ProblemBanner />
       <LiveCost trip={trip} />
       <LiveTiles trip={trip} />
+      {/* In a short window, the rider chips would push the attribution out of view. */}
+      {isShortWindow && <PriceBasis trip={trip} />}
       <RiderPicker {...riderPickerProps} size="large" />
-      <PriceBasis trip={trip} />
+      {!isShortWindow && <PriceBasis trip={trip} />}
     </Screen>
   );
 }

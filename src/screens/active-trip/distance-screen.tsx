@@ -20,6 +20,7 @@ export function DistanceScreen() {
       <TextField
         {...fieldProps}
         label={t('activeTrip.distance')}
+        placeholder="0"
         unit="km"
         hint={t('activeTrip.distanceForm.hint')}
       />

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/button';
+import { FigurePulse } from '../../components/figure-pulse';
 import { Text } from '../../components/text';
-import { spacing } from '../../components/theme';
+import { spacing, useIsShortWindow } from '../../components/theme';
 import { calculateFuelLitres, calculateTripCost } from '../../domain/cost';
 import type { Trip } from '../../domain/trip';
 import { useFormat } from '../../hooks/use-format';
 import { useLiveFigures } from '../../hooks/use-live-figures';
-import { useIsCompact } from './use-is-compact';
 
 function CostFigures({ trip, pricePerLitre }: { trip: Trip; pricePerLitre: number }) {
   const { t } = useTranslation();
@@ -24,9 +24,15 @@ function CostFigures({ trip, pricePerLitre }: { trip: Trip; pricePerLitre: numbe
       <Text tone="secondary" align="center">
         {t(isShared ? 'activeTrip.eachPays' : 'activeTrip.costSoFar')}
       </Text>
-      <Text variant={useIsCompact() ? 'display' : 'displayLarge'} tone="highlight" align="center">
-        {formatCurrency(perPersonCost)}
-      </Text>
+      <FigurePulse trigger={trip.riderCount}>
+        <Text
+          variant={useIsShortWindow() ? 'display' : 'displayLarge'}
+          tone="highlight"
+          align="center"
+        >
+          {formatCurrency(perPersonCost)}
+        </Text>
+      </FigurePulse>
       <Text variant="heading" weight="regular" tone="secondary" align="center">
         {isShared ? (
           <>
@@ -47,7 +53,7 @@ function PricePrompt() {
   const { t } = useTranslation();
   return (
     <View style={[styles.block, styles.prompt]}>
-      <Text variant={useIsCompact() ? 'amount' : 'title'} align="center">
+      <Text variant={useIsShortWindow() ? 'amount' : 'title'} align="center">
         {t('common.priceNeeded')}
       </Text>
       <Text tone="secondary" align="center">

@@ -2,27 +2,39 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../components/text';
-import { createThemedStyles, radii, spacing, useHasLargeText } from '../../components/theme';
+import {
+  createThemedStyles,
+  radii,
+  spacing,
+  useHasLargeText,
+  useIsShortWindow,
+} from '../../components/theme';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/durations';
 import type { Trip } from '../../domain/trip';
 import { useFormat } from '../../hooks/use-format';
 import { useLiveFigures } from '../../hooks/use-live-figures';
 import { useNow } from '../../hooks/use-now';
-import { useIsCompact } from './use-is-compact';
 
 function FigureTile({ label, value, unit }: { label: string; value: string; unit: string }) {
   const styles = useStyles();
-  const isCompact = useIsCompact();
+  const isShortWindow = useIsShortWindow();
   return (
-    <View accessible style={[styles.tile, isCompact && styles.compactTile]}>
+    <View
+      accessible
+      style={[
+        styles.tile,
+        !useHasLargeText() && styles.tileInRow,
+        isShortWindow && styles.compactTile,
+      ]}
+    >
       <Text variant="caption" tone="secondary">
         {label}
       </Text>
       <View style={styles.figure}>
-        <Text variant={isCompact ? 'amount' : 'figure'} isTabular>
+        <Text variant={isShortWindow ? 'amount' : 'figure'} isTabular>
           {value}
         </Text>
-        <Text variant={isCompact ? 'caption' : 'body'} tone="secondary">
+        <Text variant={isShortWindow ? 'caption' : 'body'} tone="secondary">
           {unit}
         </Text>
       </View>
@@ -68,7 +80,8 @@ export function LiveTiles({ trip }: { trip: Trip }) {
 const useStyles = createThemedStyles((colors) => ({
   tiles: { gap: spacing.md },
   tilesInRow: { flexDirection: 'row' },
-  tile: { flex: 1, padding: spacing.lg, borderRadius: radii.card, backgroundColor: colors.surface },
+  tileInRow: { flex: 1 },
+  tile: { padding: spacing.lg, borderRadius: radii.card, backgroundColor: colors.surface },
   compactTile: { paddingVertical: spacing.sm },
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
 }));

@@ -5,11 +5,11 @@ import { Attribution } from '../../components/attribution';
 import { Text } from '../../components/text';
 import type { Trip } from '../../domain/trip';
 import { useFormat } from '../../hooks/use-format';
-import { useServices } from '../../hooks/use-services';
+import { useOpenUrl } from '../../hooks/use-open-url';
 
 export function PriceBasis({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
-  const { nativeUi } = useServices();
+  const openUrl = useOpenUrl();
   const { formatConsumption, formatPrice } = useFormat();
 
   if (trip.pricePerLitre === null) {
@@ -24,9 +24,7 @@ export function PriceBasis({ trip }: { trip: Trip }) {
           consumption: formatConsumption(trip.consumptionL100),
         })}
       </Text>
-      {trip.priceSource !== 'manual' && (
-        <Attribution align="center" onOpenUrl={(url) => void nativeUi.openUrl(url)} />
-      )}
+      {trip.priceSource !== 'manual' && <Attribution align="center" onOpenUrl={openUrl} />}
     </View>
   );
 }

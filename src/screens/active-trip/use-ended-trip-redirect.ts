@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components/toast';
 import type { Trip } from '../../domain/trip';
+import { getTripPath } from '../../hooks/route-paths';
 import { useEffectWhileFocused } from '../../hooks/use-effect-while-focused';
 import { useServices } from '../../hooks/use-services';
 
@@ -23,7 +24,7 @@ export function useEndedTripRedirect(openedTrip: Trip | null, hasEnded: boolean)
         return;
       }
       if (openedTrip && trips.getTrip(openedTrip.id)) {
-        router.replace(`/trip/${openedTrip.id}`);
+        router.replace(getTripPath(openedTrip.id));
         return;
       }
       if (openedTrip) {

@@ -7,6 +7,7 @@ import { Banner } from '../../components/banner';
 import { ListCard } from '../../components/card';
 import { IconTile } from '../../components/icon-tile';
 import { ListRow } from '../../components/list-row';
+import { useConfirm } from '../../hooks/use-confirm';
 import { useQuery } from '../../hooks/use-query';
 import { useRunAction } from '../../hooks/use-run-action';
 import { useServices } from '../../hooks/use-services';
@@ -16,20 +17,21 @@ const VISIBLE_CHARACTER_COUNT = 4;
 
 export function SavedKeyCard({ apiKey }: { apiKey: string }) {
   const { t } = useTranslation();
-  const { prices, nativeUi } = useServices();
+  const { prices } = useServices();
+  const confirm = useConfirm();
   const runAction = useRunAction();
   const { failure } = useQuery(prices.getPriceStatus, useStoreValue('vehicle').fuelType);
   const suffix = apiKey.slice(-VISIBLE_CHARACTER_COUNT);
 
   async function confirmRemoval(): Promise<void> {
     const consequence = prices.hasBuildApiKey() ? 'withBuildKey' : 'withoutBuildKey';
-    const actionId = await nativeUi.showDialog({
+    const isConfirmed = await confirm({
       title: t('settings.apiKey.removeDialog.title'),
       message: t(`settings.apiKey.removeDialog.${consequence}`),
-      actions: [{ id: 'remove', label: t('settings.apiKey.remove'), isDestructive: true }],
-      cancelLabel: t('common.cancel'),
+      confirmLabel: t('settings.apiKey.remove'),
+      isDestructive: true,
     });
-    if (actionId === 'remove') {
+    if (isConfirmed) {
       await runAction(() => prices.setPersonalApiKey(null));
     }
   }

@@ -19,6 +19,10 @@ export function HomeScreen() {
   const { fuelType } = useStoreValue('vehicle');
   const priceStatus = useQuery(useServices().prices.getPriceStatus, fuelType);
   const refresh = usePriceRefresh();
+  const needsAttention = useStoreValue('detectionStatus').state === 'needsAttention';
+  const priceBanner = priceStatus.failure && (
+    <PriceBanner failure={priceStatus.failure} currentPrice={priceStatus.currentPrice} />
+  );
 
   return (
     <TabScreen
@@ -26,12 +30,10 @@ export function HomeScreen() {
       trailing={<DetectionPill />}
       refresh={fuelType === 'superplus' ? undefined : refresh}
     >
-      {priceStatus.failure && (
-        <PriceBanner failure={priceStatus.failure} currentPrice={priceStatus.currentPrice} />
-      )}
+      {needsAttention ? <DetectionBanner /> : priceBanner}
       <PriceCard status={priceStatus} />
       <TripActions />
-      <DetectionBanner />
+      {needsAttention && priceBanner}
       <RecentTrips />
       <BackupReminder />
     </TabScreen>

@@ -13,7 +13,7 @@ import { spacing, useTheme } from '../../components/theme';
 import { calculateTripCost } from '../../domain/cost';
 import type { CurrentPrice } from '../../domain/prices/price-state';
 import { useFormat } from '../../hooks/use-format';
-import { useServices } from '../../hooks/use-services';
+import { useOpenUrl } from '../../hooks/use-open-url';
 import { useStoreValue } from '../../hooks/use-store-value';
 import type { PriceStatus } from '../../services/prices/price-service';
 import { PriceAge } from './price-age';
@@ -38,7 +38,7 @@ function PriceOrigin({ price }: { price: CurrentPrice }) {
 
 function KnownPrice({ price, hasFailed }: { price: CurrentPrice; hasFailed: boolean }) {
   const { t } = useTranslation();
-  const { nativeUi } = useServices();
+  const openUrl = useOpenUrl();
   const { formatCurrency, formatDate } = useFormat();
   const { consumptionL100 } = useStoreValue('vehicle');
   const isManual = price.priceSource === 'manual';
@@ -65,7 +65,7 @@ function KnownPrice({ price, hasFailed }: { price: CurrentPrice; hasFailed: bool
         value={formatCurrency(totalCost)}
         valueTone="highlight"
       />
-      {!isManual && <Attribution onOpenUrl={(url) => void nativeUi.openUrl(url)} />}
+      {!isManual && <Attribution onOpenUrl={openUrl} />}
       {(isManual || hasFailed) && (
         <View style={[styles.action, isManual && styles.onlyAction]}>
           <TextButton

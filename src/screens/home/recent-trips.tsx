@@ -5,6 +5,7 @@ import { ListCard } from '../../components/card';
 import { EmptyState } from '../../components/empty-state';
 import { SectionHeader } from '../../components/section-header';
 import { TripRow } from '../../components/trip-row';
+import { getTripPath } from '../../hooks/route-paths';
 import { useQuery } from '../../hooks/use-query';
 import { useServices } from '../../hooks/use-services';
 import { useTripRow } from '../../hooks/use-trip-row';
@@ -35,7 +36,7 @@ export function RecentTrips() {
           <TripRow
             key={trip.id}
             {...getTripRowProps(trip)}
-            onPress={() => router.push(`/trip/${trip.id}`)}
+            onPress={() => router.push(getTripPath(trip.id))}
           />
         ))}
       </ListCard>

@@ -10,8 +10,7 @@ import { Screen, useBottomPadding } from '../../components/screen';
 import { SectionHeader } from '../../components/section-header';
 import { Text } from '../../components/text';
 import { createThemedStyles, radii, spacing } from '../../components/theme';
-import { useRunAction } from '../../hooks/use-run-action';
-import { useServices } from '../../hooks/use-services';
+import { useOpenUrl } from '../../hooks/use-open-url';
 import licenseList from './licenses.json';
 
 const PRICE_DATA_LINKS = [
@@ -21,8 +20,7 @@ const PRICE_DATA_LINKS = [
 
 function ListHeader() {
   const { t } = useTranslation();
-  const { nativeUi } = useServices();
-  const runAction = useRunAction();
+  const openUrl = useOpenUrl();
   const styles = useStyles();
 
   return (
@@ -33,11 +31,7 @@ function ListHeader() {
           {t('settings.licenses.priceCredit')}
         </Text>
         {PRICE_DATA_LINKS.map((link) => (
-          <LinkRow
-            key={link.url}
-            {...link}
-            onOpenUrl={(url) => runAction(() => nativeUi.openUrl(url), t('shell.actionFailed'))}
-          />
+          <LinkRow key={link.url} {...link} onOpenUrl={openUrl} />
         ))}
       </ListCard>
       <SectionHeader title={t('settings.licenses.software')} />

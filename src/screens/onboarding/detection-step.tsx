@@ -1,11 +1,11 @@
 import { Redirect } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
 import { Screen } from '../../components/screen';
+import { useIsShortWindow } from '../../components/theme';
 import type { VehicleInput } from '../../domain/vehicle';
 import { useDetectionFix } from '../../hooks/use-detection-fix';
 import { useStoreValue } from '../../hooks/use-store-value';
@@ -16,14 +16,11 @@ import { StepHeader } from './step-header';
 import { StepIntro } from './step-intro';
 import { useFinishOnboarding } from './use-finish-onboarding';
 
-/** In a lower window, the illustration would push the facts out of view. */
-const ILLUSTRATION_MINIMUM_WINDOW_HEIGHT = 700;
-
 function DetectionChoice({ vehicle }: { vehicle: VehicleInput }) {
   const { t } = useTranslation();
   const { state } = useStoreValue('detectionStatus');
   const fix = useDetectionFix();
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const { isBusy, finish, finishWithoutDetection, acceptDetection, declineDetection } =
     useFinishOnboarding(vehicle);
   const header = <StepHeader stepNumber={3} />;
@@ -80,7 +77,7 @@ function DetectionChoice({ vehicle }: { vehicle: VehicleInput }) {
       }
     >
       <StepIntro title={t('onboarding.detection.title')} message={t('detection.disclosure')} />
-      {height >= ILLUSTRATION_MINIMUM_WINDOW_HEIGHT && <DetectionIllustration />}
+      {!isShortWindow && <DetectionIllustration />}
       <DetectionFacts />
     </Screen>
   );

@@ -51,9 +51,10 @@ function ManualPriceRow() {
   const { formatPrice, formatDate } = useFormat();
   const { fuelType } = useStoreValue('vehicle');
   const price = useQuery(prices.getCurrentPrice, fuelType);
-  const hint = t(
-    `settings.prices.manualPrice${fuelType === 'superplus' ? 'Required' : 'Optional'}`,
-  );
+  const hint =
+    fuelType === 'superplus'
+      ? t('settings.prices.manualPriceRequired')
+      : t('settings.prices.manualPriceOptional');
 
   return (
     <ListRow

@@ -3,6 +3,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useConfirm } from '../../hooks/use-confirm';
 import { useAlwaysOptionName } from '../../hooks/use-detection-fix';
 import { useEffectWhileFocused } from '../../hooks/use-effect-while-focused';
 import { useRunAction } from '../../hooks/use-run-action';
@@ -16,6 +17,7 @@ export function useDetectionControls() {
   const { t } = useTranslation();
   const { detection, clock, nativeUi } = useServices();
   const runAction = useRunAction();
+  const confirm = useConfirm();
   const alwaysOption = useAlwaysOptionName();
   const locationAccess = useStoreValue('locationAccess');
   const [isSwitching, setIsSwitching] = useState(false);
@@ -31,13 +33,11 @@ export function useDetectionControls() {
       return true;
     }
     const privacyNote = t('settings.detection.consent.privacy', { alwaysOption });
-    const actionId = await nativeUi.showDialog({
+    return confirm({
       title: t('settings.detection.consent.title'),
       message: `${t('detection.disclosure')}\n\n${privacyNote}`,
-      actions: [{ id: 'confirm', label: t('settings.detection.consent.confirm') }],
-      cancelLabel: t('common.cancel'),
+      confirmLabel: t('settings.detection.consent.confirm'),
     });
-    return actionId === 'confirm';
   }
 
   async function enableWithConsent(): Promise<void> {

@@ -5,9 +5,10 @@ import {
   type NativeStackNavigationOptions,
   type Theme as NavigationTheme,
 } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 
 import { IconButton } from '../../components/icon-button';
 import { fonts, useTheme } from '../../components/theme';
@@ -55,15 +56,23 @@ export function useStackOptions(): NativeStackNavigationOptions {
   };
 }
 
-function CloseButton() {
+/** Before iOS 26, the status bar above a page sheet has a black background in either theme. */
+const HAS_BLACK_SHEET_BACKDROP = Platform.OS === 'ios' && parseInt(Platform.Version, 10) < 26;
+
+function ModalHeaderLeft() {
   const { t } = useTranslation();
-  return <IconButton label={t('common.close')} icon={X} onPress={() => router.back()} />;
+  return (
+    <>
+      {HAS_BLACK_SHEET_BACKDROP && <StatusBar style="light" />}
+      <IconButton label={t('common.close')} icon={X} onPress={() => router.back()} />
+    </>
+  );
 }
 
 export const MODAL: NativeStackNavigationOptions = {
   presentation: 'modal',
   headerBackVisible: false,
-  headerLeft: () => <CloseButton />,
+  headerLeft: () => <ModalHeaderLeft />,
 };
 
 export const NO_HEADER: NativeStackNavigationOptions = { headerShown: false };

@@ -89,7 +89,7 @@ describe('a detected trip that ends by itself', () => {
   async function renderAfterParking(distanceKm, speedKmh?) {
     const app = await renderAppWithCar({ prepare: ({ services }) => services.detection.enable() });
     await app.drive(distanceKm, speedKmh);
-    await app.pressButton(/^Drive detected/);
+    await app.pressButton(/^Trip detected/);
     await app.standStill(6 * MINUTE_MS);
     return app;
   }
@@ -103,7 +103,7 @@ describe('a detected trip that ends by itself', () => {
   test('returns to Home and says why when it is under 0.5 km', async () => {
     const app = await renderAfterParking(0.45, 18);
 
-    expect(await screen.findByText('That drive was too short to save')).toBeOnTheScreen();
+    expect(await screen.findByText('That trip was too short to save')).toBeOnTheScreen();
     expect(app.getPathname()).toBe('/');
   });
 });

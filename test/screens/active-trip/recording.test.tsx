@@ -146,7 +146,7 @@ describe('without a price', () => {
       },
     });
     await app.drive(3);
-    await app.pressButton(/^Drive detected/);
+    await app.pressButton(/^Trip detected/);
     await app.pressButton('Enter price');
     await app.fillField('Price per litre', '2');
     await app.standStill(6 * MINUTE_MS);

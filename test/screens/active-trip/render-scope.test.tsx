@@ -39,7 +39,7 @@ test('a location batch re-renders only the live figures on Active trip', async (
 
   expect([...texts].filter((text) => !/\d/.test(text)).sort()).toEqual([
     'Distance',
-    'Fuel so far',
+    'Fuel cost so far',
     'Time',
     'Trip running',
     'km',

@@ -43,7 +43,7 @@ describe('after "always" is revoked while the app is in the background', () => {
     await renderAfterRevocation();
 
     expect(screen.getByRole('button', { name: 'Needs attention' })).toBeOnTheScreen();
-    expect(screen.getByText('Drives may be missed')).toBeOnTheScreen();
+    expect(screen.getByText('Trips may be missed')).toBeOnTheScreen();
   });
 
   test('the banner opens the app settings', async () => {
@@ -60,6 +60,6 @@ describe('after "always" is revoked while the app is in the background', () => {
 
     await app.enterForeground();
 
-    expect(screen.queryByText('Drives may be missed')).toBeNull();
+    expect(screen.queryByText('Trips may be missed')).toBeNull();
   });
 });

@@ -201,3 +201,12 @@ describe('a failure', () => {
     expect(app.ports.permissions.openedSettings).toEqual(['location']);
   });
 });
+
+test('shows an error when the attribution link cannot be opened', async () => {
+  const app = await renderWithSnapshot(MINUTE_MS);
+  jest.spyOn(app.ports.nativeUi, 'openUrl').mockRejectedValue(new Error('no browser installed'));
+
+  await app.user.press(screen.getByRole('link', { name: ATTRIBUTION }));
+
+  expect(await screen.findByText('That didn’t work. Please try again.')).toBeOnTheScreen();
+});

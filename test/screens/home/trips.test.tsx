@@ -79,7 +79,7 @@ describe('"Start trip"', () => {
   test.each([
     [{ location: 'denied' }, /isn’t allowed to use your location/, 'app'],
     [{ isLocationPrecise: false }, /Turn on precise location/, 'app'],
-    [{ areLocationServicesEnabled: false }, /Location is switched off/, 'location'],
+    [{ areLocationServicesEnabled: false }, /Location is off/, 'location'],
   ])('explains %j and opens the settings', async (state, expectedMessage, expectedSettings) => {
     const app = await renderBlockedStart(state);
     expect(app.ports.nativeUi.openDialog.message).toMatch(expectedMessage);
@@ -138,9 +138,9 @@ describe('a running trip', () => {
     const app = await renderAppWithCar({ prepare: ({ services }) => services.detection.enable() });
     await app.drive(3);
 
-    await app.pressButton(/^Drive detected/);
+    await app.pressButton(/^Trip detected/);
 
-    expect(screen.getByText('Recording detected drive')).toBeOnTheScreen();
+    expect(screen.getByText('Recording detected trip')).toBeOnTheScreen();
   });
 
   test('says on its card that a revoked permission interrupts it', async () => {
