@@ -30,6 +30,9 @@ interface TextProps extends NativeTextProps {
 }
 
 const FIGURE_VARIANTS: TextVariant[] = ['displayLarge', 'display', 'figure'];
+/** Large text grows less than body text, as on the platforms, and so stays in its order of size. */
+const MAXIMUM_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.4, amount: 1.6 };
+const FIGURE_MAXIMUM_FONT_SCALE = 1.2;
 const AVERAGE_GLYPH_WIDTH_EM = 0.56;
 const FIGURE_MARGIN = 2 * (spacing.screen + spacing.xl);
 
@@ -51,18 +54,15 @@ function fitFigure(variant: TextVariant, children: ReactNode, availableWidth: nu
 
 /** Stays on one line and shrinks to fit. */
 function FigureText({ variant, style, ...props }: NativeTextProps & { variant: TextVariant }) {
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const availableWidth = (width - FIGURE_MARGIN) / Math.min(fontScale, FIGURE_MAXIMUM_FONT_SCALE);
   return (
     <NativeText
       numberOfLines={1}
       adjustsFontSizeToFit
-      maxFontSizeMultiplier={1.2}
+      maxFontSizeMultiplier={FIGURE_MAXIMUM_FONT_SCALE}
       {...props}
-      style={[
-        typography[variant],
-        fitFigure(variant, props.children, width - FIGURE_MARGIN),
-        style,
-      ]}
+      style={[typography[variant], fitFigure(variant, props.children, availableWidth), style]}
     />
   );
 }
@@ -86,7 +86,7 @@ export function Text({ variant, tone, weight, align, isTabular, style, ...props 
         <FigureText {...props} variant={variant} style={textStyle} />
       ) : (
         <NativeText
-          maxFontSizeMultiplier={variant === 'title' ? 1.4 : 2}
+          maxFontSizeMultiplier={MAXIMUM_FONT_SCALES[variant ?? 'body'] ?? 2}
           {...props}
           style={[ownVariant && typography[ownVariant], textStyle]}
         />
