@@ -21,6 +21,8 @@ interface ListRowProps {
   tone?: 'default' | 'accent' | 'danger';
   onPress?: () => void;
   hasChevron?: boolean;
+  /** Defined for a row that shows and hides other rows. */
+  isExpanded?: boolean;
   isDisabled?: boolean;
 }
 
@@ -34,6 +36,7 @@ export function ListRow({
   tone = 'default',
   onPress,
   hasChevron,
+  isExpanded,
   isDisabled,
 }: ListRowProps) {
   const { colors } = useTheme();
@@ -72,6 +75,7 @@ export function ListRow({
   return (
     <Touchable
       label={joinLabels(title, subtitle, value)}
+      aria-expanded={isExpanded}
       onPress={() => onPress()}
       isDisabled={isDisabled}
     >

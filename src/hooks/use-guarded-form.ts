@@ -78,7 +78,9 @@ export function useGuardedForm<Values extends object, Result>({
     /** For a control without a blur event, whose error appears as soon as it has changed. */
     changeValues(changes: Partial<Values>): void {
       void formik.setValues((currentValues) => ({ ...currentValues, ...changes }));
-      Object.keys(changes).forEach((field) => void formik.setFieldTouched(field));
+      for (const field of Object.keys(changes) as Field[]) {
+        void formik.setFieldTouched(field, changes[field] !== formik.initialValues[field]);
+      }
     },
 
     /** For a TextField. A null value is displayed as empty. */

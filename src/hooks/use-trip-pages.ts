@@ -12,22 +12,28 @@ export const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 type GetTripPage = (cursor: Trip | null, limit: number) => Trip[];
 
 /**
- * Reads the page `pageIndex` and its two neighbours by keyset. The trips before them are kept from
- * `loadedTrips`: they are out of view, and are read again when the list scrolls back to them.
+ * Reads the page `pageIndex` and its two neighbours by keyset. The other `loadedTrips` are kept, so
+ * the list keeps its length: they are out of view, and are read again before they come into view.
  */
 function readPages(getPage: GetTripPage, loadedTrips: Trip[], pageIndex: number): Trip[] {
   const startIndex = Math.max(pageIndex - 1, 0) * PAGE_SIZE;
-  const endIndex = (pageIndex + 2) * PAGE_SIZE;
-  const keptTrips = loadedTrips.slice(0, startIndex);
-  const currentTrips = getPage(keptTrips.at(-1) ?? null, endIndex - startIndex);
-  // A trip whose start time was edited can be in both parts.
+  const limit = (pageIndex + 2) * PAGE_SIZE - startIndex;
+  const newerTrips = loadedTrips.slice(0, startIndex);
+  const currentTrips = getPage(newerTrips.at(-1) ?? null, limit);
+  // Undefined at the end of the list.
+  const lastTrip = currentTrips[limit - 1];
+  const olderTrips = lastTrip
+    ? loadedTrips.filter((trip) => trip.startedAtMs < lastTrip.startedAtMs)
+    : [];
+  // A trip whose start time was edited can be among the kept and the current ones.
   const currentIds = new Set(currentTrips.map(({ id }) => id));
-  return [...keptTrips.filter(({ id }) => !currentIds.has(id)), ...currentTrips];
+  const isKept = ({ id }: Trip) => !currentIds.has(id);
+  return [...newerTrips.filter(isKept), ...currentTrips, ...olderTrips.filter(isKept)];
 }
 
 /**
- * The trips of a list, up to a page beyond the viewport. A commit or a scroll to another page reads
- * at most three pages, however far down the list is.
+ * The loaded trips of a list. A commit or a scroll to another page reads at most three pages from
+ * the database, however far down the list is.
  */
 export function useTripPages(getPage: GetTripPage) {
   const revision = useStoreValue('dataRevision');

@@ -116,7 +116,7 @@ describe('setting riders', () => {
 
     await app.pressButton('Save');
 
-    expect(await screen.findByText(/Anna\s\+€12\.60, Ben\s−€6\.30/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Anna\s\+\u2060€12\.60, Ben\s−\u2060€6\.30/)).toBeOnTheScreen();
   });
 
   test('says that the selected trips have different riders', async () => {

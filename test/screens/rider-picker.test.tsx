@@ -40,6 +40,17 @@ test('confirming a duplicate name shows an error', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/Someone already has this name/);
 });
 
+test('a second name shows no error while it is typed', async () => {
+  const app = await renderForm();
+  await typeName(app, 'Elif');
+  await app.pressButton('Add');
+  await app.pressButton('Add a name');
+
+  await app.user.type(screen.getByLabelText('Name'), 'Anna', { skipBlur: true });
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 describe('an unconfirmed name', () => {
   test.each([
     ['/trip/trip-1/edit', 'Save trip'],

@@ -18,6 +18,12 @@ describe('the statement', () => {
     expect(getLine('Open')).toHaveTextContent('Open€24.63');
   });
 
+  test('prints an overpayment as a positive credit', async () => {
+    await renderStatement(({ services }) => recordPayment(services, 2500));
+
+    expect(getLine('Credit')).toHaveTextContent('Credit€0.37');
+  });
+
   test('opens on the month of the last payment', async () => {
     await renderStatement(({ services }) => recordPayment(services, 1000));
 

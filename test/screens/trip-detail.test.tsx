@@ -26,6 +26,20 @@ test('names the riders and counts the guests', async () => {
   expect(screen.getByText('You, Anna, 2 guests')).toBeOnTheScreen();
 });
 
+test('the riders row opens the rider picker', async () => {
+  const app = await renderDetail({ riderIds: ['anna'] });
+
+  await app.pressButton('You, Anna');
+
+  expect(app.getPathname()).toBe('/set-riders');
+});
+
+test('shows no division for a trip with only the driver', async () => {
+  await renderDetail({ riderCount: 1 });
+
+  expect(screen.queryByText('Per person')).toBeNull();
+});
+
 test.each([
   ['live', 1],
   ['cached', 1],
@@ -72,7 +86,7 @@ test('the delete confirmation says whose balance changes', async () => {
 
   await app.pressButton('Delete trip');
 
-  expect(app.ports.nativeUi.openDialog.message).toBe('Balances change: Anna\u00a0−€6.30');
+  expect(app.ports.nativeUi.openDialog.message).toBe('Balances change: Anna\u00a0−\u2060€6.30');
 });
 
 test.each([

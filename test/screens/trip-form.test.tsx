@@ -226,7 +226,7 @@ describe('editing a trip', () => {
 
     await app.fillField('Distance', '50');
 
-    expect(screen.getByText('Balances change: Anna −€3.15')).toBeOnTheScreen();
+    expect(screen.getByText('Balances change: Anna −\u2060€3.15')).toBeOnTheScreen();
   });
 
   test('the rider count cannot fall below the driver and the named riders', async () => {

@@ -1,21 +1,25 @@
 import type { TFunction } from 'i18next';
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 
 import type { ScreenshotState } from '../screenshot-state';
 
 const getTripRows = (page: Page, role: 'button' | 'checkbox') =>
   page.getByRole(role, { name: /km/ });
 
-async function swipeRow(page: Page, rowIndex: number) {
-  const row = getTripRows(page, 'button').nth(rowIndex);
+async function swipeRow(page: Page, row: Locator) {
   await row.hover();
   const box = await row.boundingBox();
   if (box === null) {
-    throw new Error(`row at rowIndex=${rowIndex} is not visible`);
+    throw new Error(`row=${row} is not visible`);
   }
   await page.mouse.down();
   await page.mouse.move(box.x + box.width / 2 - 100, box.y + box.height / 2, { steps: 10 });
   await page.mouse.up();
+}
+
+async function deleteRow(page: Page, t: TFunction, row: Locator) {
+  await swipeRow(page, row);
+  await page.getByRole('button', { name: t('common.delete'), exact: true }).click();
 }
 
 async function selectRows(page: Page, t: TFunction, rowIndexes: number[]) {
@@ -45,15 +49,23 @@ export const states: ScreenshotState[] = [
     name: 'history-row-swiped',
     scenarios: ['sample'],
     path: '/history',
-    steps: (page) => swipeRow(page, 1),
+    steps: (page) => swipeRow(page, getTripRows(page, 'button').nth(1)),
   },
   {
     name: 'history-undo',
     scenarios: ['sample'],
     path: '/history',
+    steps: (page, t) => deleteRow(page, t, getTripRows(page, 'button').nth(1)),
+  },
+  {
+    name: 'history-undo-several',
+    scenarios: ['sample'],
+    path: '/history',
     async steps(page, t) {
-      await swipeRow(page, 1);
-      await page.getByRole('button', { name: t('common.delete'), exact: true }).click();
+      await page.getByTestId('history-list').evaluate((list) => list.scrollBy(0, 250));
+      for (const name of [/07:42/, /15:30/, /148[.,]0/]) {
+        await deleteRow(page, t, page.getByRole('button', { name }).first());
+      }
     },
   },
   {

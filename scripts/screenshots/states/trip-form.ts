@@ -25,6 +25,7 @@ async function fillForm(page: Page, t: TFunction) {
 export const states: ScreenshotState[] = [
   { name: 'trip-form-new', scenarios: ['empty', 'livePrice'], path },
   { name: 'trip-form-filled', scenarios, path, steps: fillForm },
+  { name: 'trip-form-keyboard', scenarios, path, steps: fillForm, hasKeyboard: true },
   { name: 'trip-form-price-required', scenarios: ['empty', 'offline'], path, steps: saveDistance },
   {
     name: 'trip-form-save-failed',

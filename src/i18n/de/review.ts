@@ -17,12 +17,12 @@ export const review: typeof english = {
     message: 'Sie bleiben, wie sie sind. Mitfahrende kannst du im Verlauf weiterhin eintragen.',
   },
   merge: {
-    action: 'Mit voriger zusammenführen',
-    title: 'Fahrten zusammenführen?',
+    action: 'Mit voriger verbinden',
+    title: 'Zu einer Fahrt verbinden?',
     message:
       'Diese Fahrt wird an die vorige angehängt ({{previousTrip}}). Das lässt sich nicht rückgängig machen.\n\nZusammen: {{mergedTrip}}',
-    confirm: 'Zusammenführen',
-    done: 'Fahrten zusammengeführt',
+    confirm: 'Verbinden',
+    done: 'Fahrten verbunden',
   },
   empty: {
     title: 'Nichts zu prüfen',

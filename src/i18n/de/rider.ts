@@ -94,7 +94,7 @@ export const rider: typeof english = {
     copyIban: 'IBAN kopieren',
     ibanCopied: 'IBAN kopiert',
     send: 'Geld anfordern',
-    nothingOpenMessage: 'Mit {{name}} gibt es gerade nichts abzurechnen.',
+    nothingOpenMessage: '{{name}} schuldet dir nichts.',
     creditMessage: '{{name}} hat {{amount}} Guthaben. Es wird mit den nächsten Fahrten verrechnet.',
   },
   request: {

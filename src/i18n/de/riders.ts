@@ -5,7 +5,7 @@ export const riders: typeof english = {
   empty: {
     title: 'Wer fährt bei dir mit?',
     message:
-      'Trag ein, wen du mitnimmst. Dann siehst du, wer dir wie viel schuldet, und rechnest im Nu ab.',
+      'Trag ein, wen du mitnimmst. Dann siehst du, wer dir wie viel schuldet, und kannst direkt abrechnen.',
     action: 'Erste Person hinzufügen',
   },
   total: {

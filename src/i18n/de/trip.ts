@@ -15,7 +15,7 @@ export const trip: typeof english = {
   undoExpired: 'Das lässt sich nicht mehr rückgängig machen.',
   missing: {
     title: 'Diese Fahrt gibt es nicht mehr',
-    message: 'Sie wurde gelöscht oder mit einer anderen Fahrt zusammengeführt.',
+    message: 'Sie wurde gelöscht oder mit einer anderen Fahrt verbunden.',
     action: 'Zum Verlauf',
   },
   form: {
@@ -55,7 +55,7 @@ export const trip: typeof english = {
     perPersonCost: 'Pro Person',
     repeat: 'Fahrt heute wiederholen',
     repeated: 'Für heute eingetragen',
-    share: 'Zusammenfassung teilen',
+    share: 'Übersicht teilen',
     delete: 'Fahrt löschen',
     deleteTitle: 'Diese Fahrt löschen?',
   },

@@ -24,7 +24,8 @@ export const review = {
   },
   empty: {
     title: 'Nothing to review',
-    message: 'Detected trips wait here until you say who rode along. A rule can do that for you.',
+    message:
+      'Detected trips wait here until you say who rode along. For your commute, a rule can do that.',
   },
   riders: {
     balanceChanges: 'Balance changes',

@@ -90,7 +90,7 @@ export const rider = {
     copyIban: 'Copy IBAN',
     ibanCopied: 'IBAN copied',
     send: 'Send request',
-    nothingOpenMessage: 'There is nothing to ask {{name}} for right now.',
+    nothingOpenMessage: '{{name}} doesn’t owe you anything.',
     creditMessage: '{{name}} has {{amount}} of credit, which counts towards the next trips.',
   },
   request: {

@@ -39,8 +39,8 @@ export const trip = {
   detail: {
     perPerson: 'per person',
     total: 'total',
-    soloCost: 'in fuel',
-    priceNeeded: 'No price was known during this drive. Enter one to see what it cost.',
+    soloCost: 'fuel cost',
+    priceNeeded: 'No price was known during this trip. Enter one to see what it cost.',
     enterPrice: 'Enter price',
     breakdown: 'How it adds up',
     priceSource: {

@@ -7,7 +7,8 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { createThemedStyles, useTheme } from '../../components/theme';
 import { Touchable } from '../../components/touchable';
 
-const ACTION_WIDTH = 64;
+/** An open row hides its icon and keeps a margin before its title. */
+const ACTION_WIDTH = 56;
 
 interface DeleteActionProps {
   translation: SharedValue<number>;

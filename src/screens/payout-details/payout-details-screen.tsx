@@ -1,11 +1,12 @@
 import Lock from 'lucide-react-native/icons/lock';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
 import { FormScreen } from '../../components/form-screen';
 import { SectionHeader } from '../../components/section-header';
-import { TextField } from '../../components/text-field';
+import { TextField, type TextFieldHandle } from '../../components/text-field';
 import { showToast } from '../../components/toast';
 import {
   findPayoutErrors,
@@ -21,6 +22,9 @@ export function PayoutDetailsScreen() {
   const { t } = useTranslation();
   const { payments } = useServices();
   const { accountHolder, iban, paypalName } = useQuery(payments.getPayoutDetails);
+  const accountHolderRef = useRef<TextFieldHandle>(null);
+  const ibanRef = useRef<TextFieldHandle>(null);
+  const paypalNameRef = useRef<TextFieldHandle>(null);
 
   const form = useGuardedForm({
     initialValues: {
@@ -29,6 +33,11 @@ export function PayoutDetailsScreen() {
       paypalName: paypalName ?? '',
     },
     validate: (input) => findPayoutErrors(normalizePayoutInput(input)),
+    onInvalid(errors) {
+      const invalidFieldRef =
+        (errors.accountHolder && accountHolderRef) ?? (errors.iban && ibanRef) ?? paypalNameRef;
+      invalidFieldRef.current?.focus();
+    },
     onSave(input) {
       payments.savePayoutDetails(normalizePayoutInput(input));
       showToast(t('payoutDetails.saved'));
@@ -49,14 +58,24 @@ export function PayoutDetailsScreen() {
       <SectionHeader title={t('payoutDetails.transfer')} />
       <TextField
         {...getFieldProps('accountHolder')}
+        ref={accountHolderRef}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => ibanRef.current?.focus()}
         hint={t('payoutDetails.accountHolderHint')}
         autoCapitalize="words"
         autoComplete="name"
       />
-      <TextField {...getFieldProps('iban')} autoCapitalize="characters" autoComplete="off" />
+      <TextField
+        {...getFieldProps('iban')}
+        ref={ibanRef}
+        autoCapitalize="characters"
+        autoComplete="off"
+      />
       <SectionHeader title={t('payoutDetails.paypal')} />
       <TextField
         {...getFieldProps('paypalName')}
+        ref={paypalNameRef}
         hint={t('payoutDetails.paypalNameHint')}
         autoCapitalize="none"
         autoComplete="off"

@@ -129,11 +129,12 @@ export function ReviewScreen() {
 const useStyles = createThemedStyles((colors) => ({
   listHeader: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     minHeight: MIN_TARGET_SIZE,
     marginBottom: spacing.sm,
   },
-  intro: { flex: 1 },
+  intro: { flexGrow: 1, flexShrink: 1 },
   selectionBar: { backgroundColor: colors.surface },
 }));

@@ -1,8 +1,11 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameMonth } from 'date-fns/isSameMonth';
+
 import type { UnpaidTrips } from '../../domain/balance';
 import { isWithinLastYear } from '../../i18n/date-formatters';
 import type { Localization } from '../../i18n/localization';
+
+const NO_BREAK_SPACE = '\u00a0';
 
 function formatPeriod(trips: UnpaidTrips, nowMs: number, { t, formatters }: Localization): string {
   const { firstStartedAtMs, lastStartedAtMs } = trips;
@@ -16,7 +19,7 @@ function formatPeriod(trips: UnpaidTrips, nowMs: number, { t, formatters }: Loca
   }
   const style = isWithinLastYear(firstStartedAtMs, nowMs) ? 'dayMonth' : 'date';
   return [firstStartedAtMs, lastStartedAtMs]
-    .map((timeMs) => formatters.formatDate(timeMs, style))
+    .map((timeMs) => formatters.formatDate(timeMs, style).replaceAll(' ', NO_BREAK_SPACE))
     .join(' – ');
 }
 

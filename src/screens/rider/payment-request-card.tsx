@@ -119,6 +119,6 @@ export function PaymentRequestCard({ request }: { request: PaymentRequest }) {
 const styles = StyleSheet.create({
   section: { alignItems: 'center', gap: 2 },
   padded: { paddingVertical: spacing.xs },
-  giroCode: { marginBottom: spacing.sm },
+  giroCode: { marginTop: spacing.xs, marginBottom: spacing.sm },
   promptIcon: { marginBottom: spacing.sm },
 });

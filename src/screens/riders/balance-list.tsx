@@ -34,6 +34,7 @@ export function BalanceList({ balances }: { balances: DetailedBalance[] }) {
           title={t('riders.archivedRiders')}
           value={String(collapsedBalances.length)}
           trailing={<Chevron size={20} color={colors.textSecondary} />}
+          isExpanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
         />
       )}

@@ -8,7 +8,7 @@ import { ProgressBar } from '../../components/progress-bar';
 import { RowLayout } from '../../components/row-layout';
 import { StatusPill } from '../../components/status-pill';
 import { Text } from '../../components/text';
-import { spacing } from '../../components/theme';
+import { spacing, useHasLargeText } from '../../components/theme';
 import { joinLabels, Touchable } from '../../components/touchable';
 import { isSettled, type DetailedBalance } from '../../domain/balance';
 import { getRiderPath } from '../../hooks/route-paths';
@@ -27,6 +27,7 @@ interface BalanceRowProps {
 export function BalanceRow({ balance, largestCents }: BalanceRowProps) {
   const { t } = useTranslation();
   const { formatCents, formatShortDate } = useFormat();
+  const hasLargeText = useHasLargeText();
   const { clock } = useServices();
   const { rider, balanceCents, unpaidTrips, unpricedTripCount, tripCount, lastPaidAtMs } = balance;
   const amount = formatCents(Math.abs(balanceCents));
@@ -80,7 +81,7 @@ export function BalanceRow({ balance, largestCents }: BalanceRowProps) {
             <Text variant="caption" tone="secondary" style={styles.subtitle}>
               {activity}
             </Text>
-            {balanceCents > 0 && (
+            {balanceCents > 0 && !hasLargeText && (
               <View style={styles.bar}>
                 <ProgressBar
                   fraction={Math.max(balanceCents / largestCents, MINIMUM_BAR_FRACTION)}

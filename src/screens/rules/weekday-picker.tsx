@@ -44,7 +44,7 @@ export function WeekdayPicker({ weekdays, onChange, error }: WeekdayPickerProps)
         onPress={() => toggleWeekday(weekday)}
         style={styles.target}
       >
-        <View style={[styles.chip, isSelected && styles.selectedChip]}>
+        <View aria-hidden style={[styles.chip, isSelected && styles.selectedChip]}>
           <Text
             variant="caption"
             weight={isSelected ? 'semibold' : 'medium'}

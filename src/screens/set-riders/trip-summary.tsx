@@ -21,6 +21,8 @@ export function TripSummary({ trips, riderCount }: { trips: Trip[]; riderCount: 
     firstTrip && trips.length === 1
       ? formatDayAndTime(firstTrip.startedAtMs, clock.getTimeMs())
       : t('common.tripCount', { count: trips.length });
+  const amount = formatCurrency(sumValues(costs.map((cost) => cost.perPersonCost)));
+  const share = riderCount > 1 ? t('common.amountEach', { amount }) : amount;
 
   return (
     <Card gap={0}>
@@ -28,11 +30,7 @@ export function TripSummary({ trips, riderCount }: { trips: Trip[]; riderCount: 
         {`${subject} · ${formatDistance(sumValues(trips.map((trip) => trip.distanceKm)))}`}
       </Text>
       <Text variant="figure" isTabular>
-        {costs.length > 0
-          ? t('common.amountEach', {
-              amount: formatCurrency(sumValues(costs.map((cost) => cost.perPersonCost))),
-            })
-          : t('common.priceNeeded')}
+        {costs.length > 0 ? share : t('common.priceNeeded')}
       </Text>
       {costs.length > 0 && unpricedTripCount > 0 && (
         <Text variant="caption" tone="warning">

@@ -8,11 +8,11 @@ import { Text } from '../../components/text';
 import { calculateTripCost } from '../../domain/cost';
 import type { Trip } from '../../domain/trip';
 import { useFormat } from '../../hooks/use-format';
-import { useServices } from '../../hooks/use-services';
+import { useOpenUrl } from '../../hooks/use-open-url';
 
 export function CostBreakdown({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
-  const { nativeUi } = useServices();
+  const openUrl = useOpenUrl();
   const { formatConsumption, formatCurrency, formatExactDistance, formatPrice } = useFormat();
   const { pricePerLitre, priceSource } = trip;
   const cost = calculateTripCost(trip);
@@ -44,6 +44,10 @@ export function CostBreakdown({ trip }: { trip: Trip }) {
             value={formatCurrency(cost.totalCost)}
             isStrong
           />
+        </>
+      )}
+      {cost && trip.riderCount > 1 && (
+        <>
           <KeyValueRow label={t('trip.detail.ridersIncludingYou')} value={`÷ ${trip.riderCount}`} />
           <Divider isDashed />
           <KeyValueRow
@@ -54,7 +58,7 @@ export function CostBreakdown({ trip }: { trip: Trip }) {
           />
         </>
       )}
-      {cost && priceSource !== 'manual' && <Attribution onOpenUrl={nativeUi.openUrl} />}
+      {cost && priceSource !== 'manual' && <Attribution onOpenUrl={openUrl} />}
     </Card>
   );
 }

@@ -5,13 +5,15 @@ import { Attribution } from '../../components/attribution';
 import { Text } from '../../components/text';
 import { spacing } from '../../components/theme';
 import { useFormat } from '../../hooks/use-format';
+import { useOpenUrl } from '../../hooks/use-open-url';
 import { useServices } from '../../hooks/use-services';
 import type { TripFormState } from './use-trip-form';
 
 /** Names the current price of the selected fuel type, or says that there is none. */
 export function PriceHint({ form }: { form: TripFormState }) {
   const { t } = useTranslation();
-  const { clock, nativeUi } = useServices();
+  const { clock } = useServices();
+  const openUrl = useOpenUrl();
   const { formatDay, formatPrice } = useFormat();
   const { currentPrice, prefill, values } = form;
   const hasServicePrice = [currentPrice?.priceSource, prefill.priceSource].some(
@@ -53,7 +55,7 @@ export function PriceHint({ form }: { form: TripFormState }) {
           {hint}
         </Text>
       )}
-      {hasServicePrice && <Attribution onOpenUrl={nativeUi.openUrl} />}
+      {hasServicePrice && <Attribution onOpenUrl={openUrl} />}
     </View>
   );
 }

@@ -6,10 +6,8 @@ import { Columns } from '../../components/columns';
 import { FormScreen } from '../../components/form-screen';
 import { RiderPicker } from '../../components/rider-picker';
 import { SegmentedControl } from '../../components/segmented-control';
-import { Text } from '../../components/text';
 import { TextField, type TextFieldHandle } from '../../components/text-field';
 import { FUEL_TYPES, type FuelType } from '../../domain/vehicle';
-import { useBalanceNotice } from '../../hooks/use-balance-notice';
 import { CostPreview } from './cost-preview';
 import { NumberField } from './number-field';
 import { PriceHint } from './price-hint';
@@ -19,7 +17,6 @@ import { useTripForm, type TripFormOptions } from './use-trip-form';
 export function TripForm<Result>(props: TripFormOptions<Result>) {
   const { trip } = props;
   const { t } = useTranslation();
-  const getBalanceNotice = useBalanceNotice();
   const distanceRef = useRef<TextFieldHandle>(null);
   const consumptionRef = useRef<TextFieldHandle>(null);
   const priceRef = useRef<TextFieldHandle>(null);
@@ -30,7 +27,6 @@ export function TripForm<Result>(props: TripFormOptions<Result>) {
     invalidFieldRef.current?.focus();
   });
   const { values, changeValues } = form;
-  const balanceNotice = trip && form.input && getBalanceNotice([trip], [form.input]);
 
   function selectFuelType(fuelType: FuelType) {
     // A price field that the user emptied takes the new fuel type's price again.
@@ -40,17 +36,8 @@ export function TripForm<Result>(props: TripFormOptions<Result>) {
   return (
     <FormScreen
       title={t(trip ? 'trip.form.editTitle' : 'trip.form.addTitle')}
-      footer={
-        <>
-          {balanceNotice && (
-            <Text variant="caption" tone="accent" aria-live="polite" numberOfLines={3}>
-              {balanceNotice}
-            </Text>
-          )}
-          <CostPreview input={form.input} />
-          <Button label={t('trip.form.save')} onPress={form.submit} />
-        </>
-      }
+      footer={<Button label={t('trip.form.save')} onPress={form.submit} />}
+      summary={<CostPreview input={form.input} trip={trip} />}
     >
       <Columns isLastColumnFitted>
         <NumberField ref={distanceRef} form={form} field="distance" unit="km" autoFocus={!trip} />
