@@ -8,6 +8,10 @@ function getFocusedField(): HTMLElement | null {
   return document.querySelector(FOCUSED_FIELD_SELECTOR);
 }
 
+function revealFocusedField(): void {
+  requestAnimationFrame(() => getFocusedField()?.scrollIntoView({ block: 'center' }));
+}
+
 /** In a browser, react-native-keyboard-controller reports no keyboard and emits no events. */
 function reportFocusAsKeyboard(): void {
   KeyboardController.isVisible = () => getFocusedField() !== null;
@@ -50,9 +54,7 @@ export function installStandInKeyboard(): void {
       event.preventDefault();
     }
   });
-  for (const eventName of ['focusin', 'click']) {
-    document.addEventListener(eventName, () =>
-      requestAnimationFrame(() => getFocusedField()?.scrollIntoView({ block: 'center' })),
-    );
-  }
+  document.addEventListener('focusin', revealFocusedField);
+  // A submit can add an error below the field. Pressable stops a click from bubbling.
+  document.addEventListener('click', revealFocusedField, { capture: true });
 }

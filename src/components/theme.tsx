@@ -13,7 +13,7 @@ export const fonts = {
 };
 
 export const typography = {
-  displayLarge: { fontFamily: fonts.bold, fontSize: 88, lineHeight: 96, letterSpacing: -3 },
+  displayLarge: { fontFamily: fonts.bold, fontSize: 88, lineHeight: 104, letterSpacing: -3 },
   display: { fontFamily: fonts.bold, fontSize: 56, lineHeight: 64, letterSpacing: -2 },
   figure: { fontFamily: fonts.bold, fontSize: 34, lineHeight: 40, letterSpacing: -1 },
   title: { fontFamily: fonts.bold, fontSize: 30, lineHeight: 36, letterSpacing: -0.8 },
