@@ -23,7 +23,7 @@ const READ_ONLY_PATHS = [
 ];
 
 async function openPath(path: string) {
-  await act(async () => router.navigate('/'));
+  await act(async () => router.dismissTo('/'));
   await act(async () => router.navigate(path));
 }
 
