@@ -68,7 +68,8 @@ const MIGRATIONS = [
   ) STRICT, WITHOUT ROWID;
   CREATE INDEX shares_by_rider ON trip_riders (rider_id, share_time_ms, trip_id, share_euros)
     WHERE share_time_ms IS NOT NULL;
-  CREATE TRIGGER copy_share_on_link AFTER INSERT ON trip_riders BEGIN
+  CREATE TRIGGER copy_share_on_link AFTER INSERT ON trip_riders
+  WHEN NEW.share_time_ms IS NULL BEGIN
     UPDATE trip_riders SET (share_time_ms, share_euros) =
       (SELECT started_at_ms, per_person_cost FROM visible_trips WHERE id = NEW.trip_id)
     WHERE trip_id = NEW.trip_id AND rider_id = NEW.rider_id;

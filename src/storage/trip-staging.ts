@@ -84,9 +84,11 @@ export function createTripStaging(database: Database) {
       // The new row has no deletion_id, so the timer of a pending deletion cannot remove it.
       database.run('DELETE FROM trips WHERE id IN (SELECT id FROM staged_trips)');
       database.run(`INSERT INTO trips (${COLUMN_LIST}) SELECT ${COLUMN_LIST} FROM staged_trips`);
+      // Supplying the shares spares each row the trigger that would look them up.
       database.run(`
-        INSERT INTO trip_riders (trip_id, rider_id)
-        SELECT staged.id, value FROM staged_trips AS staged, json_each(rider_ids)`);
+        INSERT INTO trip_riders (trip_id, rider_id, share_time_ms, share_euros)
+        SELECT staged.id, value, started_at_ms, per_person_cost
+        FROM staged_trips AS staged, json_each(rider_ids)`);
       return countTrips();
     },
   };
