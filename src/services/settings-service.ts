@@ -16,7 +16,8 @@ export function createSettingsService({ records, commit }: Storage, clock: Clock
     );
   }
 
-  function updateSettings(changes: Partial<Settings>): void {
+  /** `autoDetect` belongs to the detection service, which checks the permissions first. */
+  function updateSettings(changes: Partial<Omit<Settings, 'autoDetect'>>): void {
     commit(() => records.set('settings', { ...records.get('settings'), ...changes }));
   }
 

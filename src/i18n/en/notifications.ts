@@ -15,7 +15,7 @@ export const notifications = {
   },
   needsAttention: {
     title: 'Trip detection needs you',
-    body: 'Drives may be missed at the moment. Tap to fix it.',
+    body: 'Trips may be missed at the moment. Tap to fix it.',
   },
   liveTrip: {
     title: 'Recording your trip',
