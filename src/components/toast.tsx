@@ -1,10 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { toast, Toaster } from 'sonner-native';
 
+import { useBottomPadding } from './screen';
 import { Text } from './text';
 import { TextButton } from './text-button';
 import { createThemedStyles, HeroTheme, radii, spacing, useTheme } from './theme';
@@ -103,16 +103,16 @@ function ToastOverlay({ children }: { children: ReactNode }) {
   );
 }
 
-/** `bottomClearance` is the height above the bottom inset that toasts leave uncovered. */
+/** `bottomClearance` is the height of the tab bar or footer button that toasts leave uncovered. */
 export function ToastHost({ bottomClearance }: { bottomClearance: number }) {
-  const insets = useSafeAreaInsets();
+  const bottomPadding = useBottomPadding();
   const sharedProps = { gap: spacing.sm, ToasterOverlayWrapper: ToastOverlay };
   return (
     <>
       <Toaster
         {...sharedProps}
         position="bottom-center"
-        offset={insets.bottom + bottomClearance + spacing.md}
+        offset={bottomPadding + bottomClearance + spacing.sm}
         visibleToasts={MAXIMUM_TOAST_COUNT}
         swipeToDismissDirection="left"
       />

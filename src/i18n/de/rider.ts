@@ -19,8 +19,8 @@ export const rider: typeof english = {
   unpriced: {
     message_one: '{{count}} Fahrt hat noch keinen Preis und ist nicht enthalten.',
     message_other: '{{count}} Fahrten haben noch keinen Preis und sind nicht enthalten.',
-    action_one: 'Preis eingeben',
-    action_other: 'Ersten Preis eingeben',
+    action_one: 'Preis eintragen',
+    action_other: 'Ersten Preis eintragen',
   },
   form: {
     editTitle: 'Person bearbeiten',

@@ -44,7 +44,7 @@ export const trip: typeof english = {
     total: 'gesamt',
     soloCost: 'Spritkosten',
     priceNeeded: 'Während der Fahrt war kein Preis bekannt. Gib einen ein, um die Kosten zu sehen.',
-    enterPrice: 'Preis eingeben',
+    enterPrice: 'Preis eintragen',
     breakdown: 'So wird gerechnet',
     priceSource: {
       live: '{{fuel}}, Live-Preis',
