@@ -1,5 +1,6 @@
 import { SECOND_MS } from '../domain/durations';
 import type { Storage } from '../storage/create-storage';
+import { truncateWriteAheadLog } from '../storage/database';
 import type { Ports } from './ports/ports';
 
 export const UNDO_WINDOW_MS = 5 * SECOND_MS;
@@ -8,13 +9,17 @@ export const UNDO_WINDOW_MS = 5 * SECOND_MS;
  * A deletion is marked on disk at once, which hides its trips from every query, and is completed
  * after the undo window. After a process kill inside the window, the next start completes it.
  */
-export function createTripDeletionService({ trips, commit }: Storage, { clock, createId }: Ports) {
+export function createTripDeletionService(
+  { database, trips, commit }: Storage,
+  { clock, createId }: Ports,
+) {
   const timerCancellers = new Map<string, () => void>();
 
   function completeDeletion(deletionId: string): void {
     timerCancellers.delete(deletionId);
     try {
       trips.completeDeletion(deletionId);
+      truncateWriteAheadLog(database);
     } catch {
       // The trips stay hidden, and the next start tries again.
     }

@@ -48,6 +48,15 @@ export function countRows(
   return queryAggregate<{ rowCount: number }>(database, sql, parameters).rowCount;
 }
 
+/** `secure_delete` does not cover the write-ahead log, which holds earlier copies of deleted rows. */
+export function truncateWriteAheadLog(database: Database): void {
+  try {
+    database.execute('PRAGMA wal_checkpoint(TRUNCATE)');
+  } catch {
+    // The preceding commit stands, and the next call truncates the log.
+  }
+}
+
 export function createPlaceholders(count: number): string {
   return Array.from({ length: count }, () => '?').join(', ');
 }

@@ -40,14 +40,5 @@ export function createDetectorRepository(database: Database) {
     deleteState(): void {
       database.run('DELETE FROM detector_state');
     },
-
-    /** `secure_delete` does not cover the write-ahead log, which holds earlier track points. */
-    truncateLog(): void {
-      try {
-        database.execute('PRAGMA wal_checkpoint(TRUNCATE)');
-      } catch {
-        // The preceding commit stands, and the next call truncates the log.
-      }
-    },
   };
 }

@@ -11,7 +11,7 @@ import {
 } from '../../domain/detection/detector';
 import type { Trip } from '../../domain/trip';
 import type { Storage } from '../../storage/create-storage';
-import { runInTransaction } from '../../storage/database';
+import { runInTransaction, truncateWriteAheadLog } from '../../storage/database';
 import type { Ports } from '../ports/ports';
 import { getDetectionChoice } from './detection-choice';
 import type { TripBuilder } from './trip-builder';
@@ -97,7 +97,7 @@ export function createTripRecorder(storage: Storage, { clock }: Ports, builder: 
     // `commit` makes the screens repeat their queries, which progress alone must not cause.
     const changes = isProgressOnly ? runInTransaction(database, writeResult) : commit(writeResult);
     if (!isStateNeeded || hasGoneIdle || completedTrips.length > 0) {
-      detector.truncateLog();
+      truncateWriteAheadLog(database);
     }
     publishLiveFigures(status);
     return changes;

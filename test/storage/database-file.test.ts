@@ -1,4 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { openNodeDatabase } from '../../dev/node-database';
@@ -50,4 +50,15 @@ test('a database of a later release is rejected and left unchanged', () => {
 
   expect(openStorage).toThrow('received 99');
   expect(readFileSync(databasePath)).toEqual(content);
+});
+
+test('a deleted trip leaves no text in the database or its log', () => {
+  const { clock, services } = openServices();
+  const id = services.trips.createTrip(buildTripInput({ note: 'Private appointment' }));
+
+  services.tripDeletion.deleteTrips([id]);
+  clock.advanceBy(5000);
+
+  const containsNote = (name) => readFileSync(path.join(directory, name)).includes('Private');
+  expect(readdirSync(directory).filter(containsNote)).toEqual([]);
 });
