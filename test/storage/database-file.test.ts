@@ -1,9 +1,10 @@
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { openNodeApp } from '../../dev/node-app';
 import { openNodeDatabase } from '../../dev/node-database';
 import { createStorage } from '../../src/storage/create-storage';
-import { buildTrip } from '../support/build-trip';
+import { buildTrip, buildTripInput } from '../support/build-trip';
 
 let directory;
 let databasePath;
@@ -53,11 +54,11 @@ test('a database of a later release is rejected and left unchanged', () => {
 });
 
 test('a deleted trip leaves no text in the database or its log', () => {
-  const { clock, services } = openServices();
+  const { ports, services } = openNodeApp(databasePath);
   const id = services.trips.createTrip(buildTripInput({ note: 'Private appointment' }));
 
   services.tripDeletion.deleteTrips([id]);
-  clock.advanceBy(5000);
+  ports.clock.advanceBy(5000);
 
   const containsNote = (name) => readFileSync(path.join(directory, name)).includes('Private');
   expect(readdirSync(directory).filter(containsNote)).toEqual([]);
